@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import { LIMITS } from './limits';
+import type { RouteTable } from './route';
+
+export const checkInResponseSchema = z.enum(['got_it', 'safe', 'need_help']);
+export type CheckInResponse = z.infer<typeof checkInResponseSchema>;
+
+export const helpRequestStatusSchema = z.enum(['open', 'acknowledged', 'resolved']);
+export type HelpRequestStatus = z.infer<typeof helpRequestStatusSchema>;
+
+/** A help request as the member who opened it sees it. */
+export const ownHelpRequestSchema = z.object({
+  status: helpRequestStatusSchema,
+  /** The lead who acknowledged or resolved it. */
+  leadName: z.string().nullable(),
+  /** False when the organization had no other active lead to notify. */
+  hasRecipients: z.boolean(),
+});
+export type OwnHelpRequest = z.infer<typeof ownHelpRequestSchema>;
+
+export const checkInSchema = z.object({
+  /** `<alertId>_<userId>` */
+  id: z.string(),
+  alertId: idSchema,
+  userId: idSchema,
+  response: checkInResponseSchema,
+  note: z.string().nullable(),
+  updatedAt: timestampSchema,
+  /** The member's most recent help request for the alert. */
+  helpRequest: ownHelpRequestSchema.nullable(),
+});
+export type CheckIn = z.infer<typeof checkInSchema>;
+
+export const checkInInputSchema = z.object({
+  /** Identifies one tap. The server ignores a repeat. */
+  requestId: idSchema,
+  response: checkInResponseSchema,
+  note: createTextSchema(LIMITS.checkInNoteLength).nullish(),
+  /** The device's time of the tap. */
+  updatedAt: timestampSchema,
+});
+export type CheckInInput = z.infer<typeof checkInInputSchema>;
+
+export const checkInErrorStatuses = {} as const;
+
+export const checkInRoutes = {
+  putCheckIn: {
+    method: 'PUT',
+    path: '/alerts/:id/checkin',
+    access: 'member',
+    summary: "Record the caller's response to an alert",
+    params: idParamsSchema,
+    body: checkInInputSchema,
+    response: checkInSchema,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,15 @@
+export const LIMITS = {
+  alertTitleLength: 120,
+  alertBodyLength: 2000,
+  checkInNoteLength: 280,
+  issueDescriptionLength: 1000,
+  nameLength: 80,
+  emailLength: 254,
+  passwordMinLength: 10,
+  passwordMaxLength: 200,
+  emailChannelAddressCount: 20,
+  importRowCount: 20_000,
+  importFileBytes: 5 * 1024 * 1024,
+  defaultPageSize: 20,
+  maxPageSize: 200,
+} as const;

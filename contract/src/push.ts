@@ -1,0 +1,13 @@
+import type { Severity } from './severity';
+
+export type PushKind = 'alert' | 'reminder' | 'help_request' | 'help_update';
+
+export interface PushPayload {
+  /** A device displays each `id` once. For kind `alert` it is the alert's id. */
+  id: string;
+  kind: PushKind;
+  alertId: string;
+  title: string;
+  body: string;
+  severity: Severity;
+}
