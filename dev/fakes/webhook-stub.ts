@@ -1,0 +1,58 @@
+import {
+  createWebhookClient,
+  type WebhookClient,
+} from '@frostcall/server/infrastructure/webhook/webhook-client';
+import Fastify from 'fastify';
+
+export interface WebhookPost {
+  /** The URL that the server posted to, before it was redirected to the stub. */
+  url: string;
+  payload: unknown;
+  receivedAt: Date;
+}
+
+export type WebhookReply =
+  { status: number; body?: string; headers?: Record<string, string> } | 'stall';
+
+export interface WebhookStub {
+  url: string;
+  posts: WebhookPost[];
+  /** Replies for the next posts to `url`, in order. Later posts succeed. */
+  queueReplies(url: string, replies: WebhookReply[]): void;
+  close(): Promise<void>;
+}
+
+export async function startWebhookStub(): Promise<WebhookStub> {
+  const posts: WebhookPost[] = [];
+  const queuedReplies = new Map<string, WebhookReply[]>();
+  const app = Fastify({ forceCloseConnections: true });
+
+  app.post<{ Querystring: { url: string } }>('/', (request, reply) => {
+    const { url } = request.query;
+    posts.push({ url, payload: request.body, receivedAt: new Date() });
+    const nextReply = queuedReplies.get(url)?.shift() ?? { status: 200, body: 'ok' };
+    if (nextReply === 'stall') return;
+    void reply
+      .status(nextReply.status)
+      .headers(nextReply.headers ?? {})
+      .send(nextReply.body ?? '');
+  });
+
+  return {
+    url: await app.listen({ host: '127.0.0.1', port: 0 }),
+    posts,
+    queueReplies: (url, replies) => void queuedReplies.set(url, [...replies]),
+    close: () => app.close(),
+  };
+}
+
+/** The production client, with every post sent to the stub at `stubUrl` and nowhere else. */
+export function createStubWebhookClient(stubUrl: string, timeoutMs?: number): WebhookClient {
+  const client = createWebhookClient({
+    isAllowedAddress: address => address === '127.0.0.1',
+    timeoutMs,
+  });
+  return {
+    post: (url, payload) => client.post(`${stubUrl}/?url=${encodeURIComponent(url)}`, payload),
+  };
+}

@@ -1,0 +1,40 @@
+import type { CheckIn, CheckInResponse, HelpRequestStatus } from '@frostcall/contract';
+import { sql } from 'drizzle-orm';
+import { users } from '../account/schema';
+import { checkIns, helpRequests } from '../check-ins/schema';
+
+/** The selection for `toCheckIn`. The query left-joins `helpRequests` on `checkIns.helpRequestId`. */
+export const checkInColumns = {
+  checkIn: {
+    alertId: checkIns.alertId,
+    userId: checkIns.userId,
+    response: checkIns.response,
+    note: checkIns.note,
+    updatedAt: checkIns.updatedAt,
+  },
+  helpRequest: { status: helpRequests.status, hasRecipients: helpRequests.hasRecipients },
+  leadName: sql<
+    string | null
+  >`(select ${users.displayName} from ${users} where ${users.id} = ${helpRequests.handledBy})`,
+};
+
+export interface JoinedCheckInRow {
+  checkIn: {
+    alertId: string;
+    userId: string;
+    response: CheckInResponse;
+    note: string | null;
+    updatedAt: Date;
+  };
+  helpRequest: { status: HelpRequestStatus; hasRecipients: boolean } | null;
+  leadName: string | null;
+}
+
+export function toCheckIn({ checkIn, helpRequest, leadName }: JoinedCheckInRow): CheckIn {
+  return {
+    ...checkIn,
+    id: `${checkIn.alertId}_${checkIn.userId}`,
+    updatedAt: checkIn.updatedAt.toISOString(),
+    helpRequest: helpRequest && { ...helpRequest, leadName },
+  };
+}

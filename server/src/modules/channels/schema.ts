@@ -1,0 +1,28 @@
+import { channelTypeSchema } from '@frostcall/contract';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  createIdColumn,
+  createTimestampColumn,
+  toEnumConfig,
+} from '../../infrastructure/db/columns';
+import { organizations } from '../organizations/schema';
+import { sites } from '../sites/schema';
+
+export const channels = pgTable(
+  'channels',
+  {
+    id: createIdColumn(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    type: text(toEnumConfig(channelTypeSchema)).notNull(),
+    /** A webhook URL, which is a secret, or lower-case email addresses joined with ", ". */
+    target: text().notNull(),
+    lastTestAt: createTimestampColumn(),
+    lastTestResult: text({ enum: ['ok', 'failed'] }),
+  },
+  table => [index().on(table.siteId)],
+);

@@ -1,0 +1,6 @@
+import type { accountRoutes } from '@frostcall/contract';
+import type { AccessCases } from '../access-case';
+
+export const accountCases: AccessCases<typeof accountRoutes> = {
+  getAccount: () => ({ input: {}, outsiderResult: 'success' }),
+};

@@ -1,0 +1,4 @@
+import type { deliveryRoutes } from '@frostcall/contract';
+import type { AccessCases } from '../access-case';
+
+export const deliveryCases: AccessCases<typeof deliveryRoutes> = {};

@@ -1,0 +1,4 @@
+import type { healthRoutes } from '@frostcall/contract';
+import type { AccessCases } from '../access-case';
+
+export const healthCases: AccessCases<typeof healthRoutes> = {};

@@ -1,0 +1,4 @@
+import type { weatherRoutes } from '@frostcall/contract';
+import type { AccessCases } from '../access-case';
+
+export const weatherCases: AccessCases<typeof weatherRoutes> = {};
