@@ -1,0 +1,11 @@
+import type { accountRoutes } from '@frostcall/contract';
+import type { SharedRecords, StubModule } from '../stub-module';
+
+export function createAccountStub(records: SharedRecords): StubModule<typeof accountRoutes> {
+  return {
+    records: {},
+    handlers: {
+      getAccount: () => records.account,
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { LinearGradientProps } from '@frostcall/mobile/src/device/device-services';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+export function FakeLinearGradient({ colors, style, children }: LinearGradientProps): ReactElement {
+  const gradientId = useId();
+  return (
+    <View style={style}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            {colors.map((color, index) => (
+              <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Biometrics } from '@frostcall/mobile/src/device/biometrics';
+
+export function createFakeBiometrics(): Biometrics {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentPicker } from '@frostcall/mobile/src/device/document-picker';
+
+export function createFakeDocumentPicker(): DocumentPicker {
+  return {};
+}

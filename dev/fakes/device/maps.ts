@@ -1,0 +1,5 @@
+import type { Maps } from '@frostcall/mobile/src/device/maps';
+
+export function createFakeMaps(): Maps {
+  return {};
+}

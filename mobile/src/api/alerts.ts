@@ -1,0 +1,25 @@
+import {
+  buildRequest,
+  routes,
+  type Page,
+  type SentAlert,
+  type SentAlertDetail,
+} from '@frostcall/contract';
+import { api, cursorPagination } from './api';
+
+export const alertsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listAlerts: build.infiniteQuery<Page<SentAlert>, { siteId?: string }, string>({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg, pageParam }) =>
+        buildRequest(routes.listAlerts, { query: { ...queryArg, cursor: pageParam } }),
+      providesTags: ['Alert'],
+    }),
+    getAlert: build.query<SentAlertDetail, string>({
+      query: id => buildRequest(routes.getAlert, { params: { id } }),
+      providesTags: ['Alert'],
+    }),
+  }),
+});
+
+export const { useListAlertsInfiniteQuery, useGetAlertQuery } = alertsApi;

@@ -1,0 +1,112 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsScreenObscured } from '../../hooks/useIsScreenObscured';
+import { useReduceMotion } from '../../hooks/useReduceMotion';
+import { createThemedStyles, useTheme } from '../../theme/theme-context';
+import { radius, spacing } from '../../theme/tokens';
+import { Text } from './Text';
+
+const ANIMATION_DURATION_MS = 220;
+
+export interface BottomSheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  /** Called for a tap on the backdrop, Android's Back button and the accessibility escape gesture. */
+  onClose: () => void;
+  /** Called after the closing animation. iOS can present another sheet only from then on. */
+  onHidden?: () => void;
+  title: string;
+  message?: string;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The only user of react-native-modal. */
+export function BottomSheet({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  message,
+  footer,
+  children,
+}: BottomSheetProps): ReactElement | null {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const durationMs = useReduceMotion() ? 1 : ANIMATION_DURATION_MS;
+  // A native modal would be drawn above the lock screen.
+  if (useIsScreenObscured()) return null;
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.55}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={1}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + spacing.base }]}
+      >
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.base) }]}
+        >
+          <View style={styles.handle} />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message ? <Text color="secondary">{message}</Text> : null}
+            </View>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    margin: 10,
+    borderRadius: 3,
+    backgroundColor: colors.border,
+  },
+  content: {
+    paddingHorizontal: 20,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.base,
+    gap: spacing.md,
+  },
+  header: { gap: 6 },
+  footer: { paddingHorizontal: 20, gap: spacing.sm },
+}));

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTheme } from '../../theme/theme-context';
+import type { ToneName } from '../../theme/themes';
+import { radius, spacing } from '../../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  /** Shown in bold before the message. */
+  title?: string;
+  message?: string;
+  tone?: ToneName;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline message. One with the `danger` tone is announced to screen readers. */
+export function Notice({
+  title,
+  message,
+  tone = 'neutral',
+  icon,
+  action,
+}: NoticeProps): ReactElement {
+  const { tones } = useTheme();
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join(' ') : null);
+
+  return (
+    <View
+      role={isError ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon
+        name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')}
+        size={20}
+        tone={tone}
+      />
+      <View style={styles.text}>
+        {title ? (
+          <Text variant="secondary" weight="semibold" tone={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="secondary" tone={tone} style={styles.message}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} hitSlop={14} style={styles.action}>
+          <Text variant="secondary" weight="semibold" tone={tone === 'neutral' ? 'primary' : tone}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radius.control,
+  },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  message: { flexShrink: 1 },
+  action: { maxWidth: '40%' },
+});

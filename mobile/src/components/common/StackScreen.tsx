@@ -1,0 +1,50 @@
+import { useHeaderHeight } from '@react-navigation/elements';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme/theme-context';
+import { spacing } from '../../theme/tokens';
+import { FocusedStatusBar } from './FocusedStatusBar';
+import { Footer } from './Footer';
+
+interface StackScreenProps extends PropsWithChildren {
+  /** Stays above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the content is a virtualized list, which scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+/** The body of a screen below the native stack header. */
+export function StackScreen({
+  footer,
+  isScrollable = true,
+  children,
+}: StackScreenProps): ReactElement {
+  const { isDark } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={styles.fill}
+    >
+      <FocusedStatusBar isOnDarkBackground={isDark} />
+      <View style={[styles.fill, { marginBottom: footer ? 0 : bottom }]}>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer ? <Footer>{footer}</Footer> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, padding: spacing.base, paddingTop: spacing.sm, gap: spacing.base },
+});

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function DeliveryStatus(props: { alertId: string }): ReactElement | null {
+  return null;
+}

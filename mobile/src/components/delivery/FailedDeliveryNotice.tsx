@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function FailedDeliveryNotice(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const channelsStrings = {} as const;
+
+export const channelsErrors = {} as const;

@@ -1,0 +1,3 @@
+export const dashboardStrings = {} as const;
+
+export const dashboardErrors = {} as const;

@@ -1,0 +1,3 @@
+export const peopleStrings = {} as const;
+
+export const peopleErrors = {} as const;

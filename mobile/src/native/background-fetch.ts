@@ -1,0 +1,3 @@
+import type { BackgroundFetch } from '../device/background-fetch';
+
+export const backgroundFetch: BackgroundFetch = {};

@@ -1,0 +1,3 @@
+import type { Biometrics } from '../device/biometrics';
+
+export const biometrics: Biometrics = {};

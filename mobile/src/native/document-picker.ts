@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '../device/document-picker';
+
+export const documentPicker: DocumentPicker = {};

@@ -1,0 +1,3 @@
+import type { FileSharing } from '../device/file-sharing';
+
+export const fileSharing: FileSharing = {};

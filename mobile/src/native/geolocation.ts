@@ -1,0 +1,3 @@
+import type { Geolocation } from '../device/geolocation';
+
+export const geolocation: Geolocation = {};

@@ -1,0 +1,3 @@
+import type { Maps } from '../device/maps';
+
+export const maps: Maps = {};

@@ -1,0 +1,17 @@
+import * as Keychain from 'react-native-keychain';
+import type { KeyValueStorage } from '../device/device-services';
+
+export const secureStorage: KeyValueStorage = {
+  async getItem(key) {
+    const credentials = await Keychain.getGenericPassword({ service: key });
+    return credentials ? credentials.password : null;
+  },
+  async setItem(key, value) {
+    // Background fetch reads the tokens while the phone is locked.
+    const accessible = Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+    await Keychain.setGenericPassword(key, value, { service: key, accessible });
+  },
+  async removeItem(key) {
+    await Keychain.resetGenericPassword({ service: key });
+  },
+};

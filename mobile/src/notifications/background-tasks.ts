@@ -1,0 +1,3 @@
+import type { Runtime } from '../runtime/runtime';
+
+export function registerBackgroundTasks(runtime: Runtime): void {}

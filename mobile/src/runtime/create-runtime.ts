@@ -1,0 +1,63 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { AppState } from 'react-native';
+import { persistStore } from 'redux-persist';
+import { api } from '../api/api';
+import { createApiClient } from '../api/api-client';
+import { createSocketClient } from '../api/socket-client';
+import { createTokenStore } from '../api/token-store';
+import type { DeviceServices } from '../device/device-services';
+import type { RootStackParamList } from '../navigation/types';
+import { createStore } from '../store/create-store';
+import { endSession, restoreSession } from '../store/session-thunks';
+import type { Runtime } from './runtime';
+
+export function createRuntime({
+  apiUrl,
+  device,
+}: {
+  apiUrl: string;
+  device: DeviceServices;
+}): Runtime {
+  const tokenStore = createTokenStore(device.secureStorage);
+  const apiClient = createApiClient({
+    baseUrl: apiUrl,
+    tokenStore,
+    onUnauthorized: () => void store.dispatch(endSession('revoked')),
+  });
+  const store = createStore({
+    apiClient,
+    tokenStore,
+    device,
+    flushState: (): Promise<void> => persistor.flush(),
+  });
+
+  let onRehydrated: () => void;
+  const rehydration = new Promise<void>(resolve => (onRehydrated = resolve));
+  const persistor = persistStore(store, null, () => onRehydrated());
+
+  const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
+  const unsubscribeNetwork = device.network.subscribe(isOnline => {
+    if (isOnline !== store.getState().api.config.online)
+      store.dispatch(isOnline ? onOnline() : onOffline());
+  });
+  const appStateSubscription = AppState.addEventListener('change', status => {
+    store.dispatch(status === 'active' ? onFocus() : onFocusLost());
+  });
+
+  return {
+    apiUrl,
+    device,
+    store,
+    apiClient,
+    socketClient: createSocketClient(apiUrl, tokenStore, apiClient),
+    navigationRef: createNavigationContainerRef<RootStackParamList>(),
+    ready: rehydration.then(() => store.dispatch(restoreSession())),
+    async dispose() {
+      unsubscribeNetwork();
+      appStateSubscription.remove();
+      await persistor.flush();
+      persistor.pause();
+      store.dispatch(api.util.resetApiState());
+    },
+  };
+}
