@@ -33,21 +33,21 @@ export interface RunningServer {
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const { config, clock, logger, webhookClient, corsOrigins } = dependencies;
   const db = await openDatabase(config.DATABASE_URL, logger);
-  const authenticate = createSessionAuthenticator({ config, db, clock });
+  const authenticator = createSessionAuthenticator({ config, db, clock });
 
   const app = await createHttpServer({ config, logger, corsOrigins });
   const realtime = createRealtime({
     httpServer: app.server,
     databaseUrl: config.DATABASE_URL,
     logger,
-    authenticate,
+    authenticator,
   });
   const mailer = createMailer(config);
   const pushSender = dependencies.createPushSender(realtime);
   const context = { config, db, clock, logger, realtime, pushSender, mailer, webhookClient };
 
   const { handlers, jobHandlers, pagesPlugins } = createModules(context);
-  registerRoutes(app, handlers, authenticate);
+  registerRoutes(app, handlers, authenticator.authenticateToken);
   for (const plugin of pagesPlugins) await app.register(plugin);
 
   const url = await listenOnAddress(app, config);

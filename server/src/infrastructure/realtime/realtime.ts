@@ -1,9 +1,18 @@
 import type { Server as HttpServer } from 'node:http';
-import { ApiError, type Role, type SocketEventName, type SocketEvents } from '@frostcall/contract';
+import type { SocketEventName, SocketEvents } from '@frostcall/contract';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import { createPool } from '../db/pool';
+import { createAdapterPool } from './adapter-pool';
+import { getLeadsRoom, getMembersRoom, getUserRoom } from './rooms';
+import {
+  disconnectOutdatedSockets,
+  requireAuthentication,
+  type SocketAuthenticator,
+  type SocketServer,
+} from './socket-authentication';
+import { createKeyedThrottle } from './throttle';
 
 type EmitFunction<Target> = <Name extends SocketEventName>(
   target: Target,
@@ -15,7 +24,11 @@ type EmitFunction<Target> = <Name extends SocketEventName>(
 export interface Realtime {
   emitToSiteMembers: EmitFunction<string>;
   emitToSiteLeads: EmitFunction<string>;
+  /** Emits a burst of identical events at its start, then twice a second, and at its end. */
+  emitToSiteLeadsThrottled: EmitFunction<string>;
   emitToUsers: EmitFunction<string[]>;
+  /** The site's members who have a connected device. A process that does not answer counts as empty. */
+  listConnectedUserIds(siteId: string): Promise<string[]>;
   /** Call after a change to the users' role, sites, status or sessions. Their apps reauthenticate. */
   disconnectUsers(userIds: string[]): void;
 }
@@ -30,44 +43,64 @@ interface RealtimeOptions {
   httpServer: HttpServer;
   databaseUrl: string;
   logger: Logger;
-  authenticate: (token: string) => Promise<{ userId: string; role: Role; siteIds: string[] }>;
+  authenticator: SocketAuthenticator;
 }
 
 const ADAPTER_POOL_SIZE = 3;
-
-const getUserRoom = (userId: string): string => `user:${userId}`;
-const getMembersRoom = (siteId: string): string => `members:${siteId}`;
-const getLeadsRoom = (siteId: string): string => `leads:${siteId}`;
+const THROTTLE_INTERVAL_MS = 500;
+const RECOVERY_DELAY_MS = 2000;
+/** Bounds the life of a socket that was still authenticating when its user was disconnected. */
+const REVALIDATION_INTERVAL_MS = 60_000;
 
 export function createRealtime({
   httpServer,
   databaseUrl,
   logger,
-  authenticate,
+  authenticator,
 }: RealtimeOptions): RealtimeServer {
   const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE, logger);
-  const io = new Server(httpServer, {
+  const throttle = createKeyedThrottle(THROTTLE_INTERVAL_MS);
+  let recoveryTimer: NodeJS.Timeout | undefined;
+
+  const io: SocketServer = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(createAdapterPool(pool, recoverMissedEvents), {
       payloadThreshold: 7900,
-      errorHandler: error => logger.warn({ err: error }, 'Socket adapter query failed'),
+      errorHandler: scheduleRecovery,
     }),
   });
+  requireAuthentication(io, authenticator);
+  io.on('recover', recoverMissedEvents);
+  io.on('list-connected-users', (siteId, reply) => reply(listLocalUserIds(siteId)));
+  const revalidationTimer = setInterval(() => {
+    disconnectOutdatedSockets(io, authenticator).catch(scheduleRecovery);
+  }, REVALIDATION_INTERVAL_MS);
 
-  io.use((socket, next) => {
-    const token: unknown = socket.handshake.auth.token;
-    authenticate(typeof token === 'string' ? token : '').then(
-      ({ userId, role, siteIds }) => {
-        const leadsRooms = role === 'lead' ? siteIds.map(getLeadsRoom) : [];
-        void socket.join([getUserRoom(userId), ...siteIds.map(getMembersRoom), ...leadsRooms]);
-        next();
-      },
-      (error: unknown) =>
-        next(new Error(error instanceof ApiError ? error.code : 'service_unavailable')),
+  /** The missed messages can include disconnects, so sockets are checked before they refetch. */
+  function recoverMissedEvents(): void {
+    disconnectOutdatedSockets(io, authenticator).then(
+      () => io.local.emit('resync'),
+      scheduleRecovery,
     );
-  });
+  }
+
+  /** A failed query may have lost a message for any process. A failed recovery schedules the next. */
+  function scheduleRecovery(error: unknown): void {
+    if (pool.ending || recoveryTimer) return;
+    logger.warn({ err: error }, 'Socket messages may have been lost');
+    recoveryTimer = setTimeout(() => {
+      recoveryTimer = undefined;
+      io.serverSideEmit('recover');
+      recoverMissedEvents();
+    }, RECOVERY_DELAY_MS);
+  }
+
+  function listLocalUserIds(siteId: string): string[] {
+    const socketIds = io.sockets.adapter.rooms.get(getMembersRoom(siteId)) ?? [];
+    return [...socketIds].flatMap(socketId => io.sockets.sockets.get(socketId)?.data.userId ?? []);
+  }
 
   return {
     emitToSiteMembers(siteId, eventName, ...payload) {
@@ -76,16 +109,31 @@ export function createRealtime({
     emitToSiteLeads(siteId, eventName, ...payload) {
       io.to(getLeadsRoom(siteId)).emit<string>(eventName, ...payload);
     },
+    emitToSiteLeadsThrottled(siteId, eventName, ...payload) {
+      throttle(JSON.stringify([siteId, eventName, payload]), () => {
+        io.to(getLeadsRoom(siteId)).emit<string>(eventName, ...payload);
+      });
+    },
     emitToUsers(userIds, eventName, ...payload) {
       // Socket.IO treats an empty list of rooms as every socket.
       if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit<string>(eventName, ...payload);
+    },
+    async listConnectedUserIds(siteId) {
+      const remoteUserIds = await new Promise<string[][]>(resolve => {
+        io.serverSideEmit('list-connected-users', siteId, (_timeoutError, replies) =>
+          resolve(replies),
+        );
+      });
+      return [...new Set([...listLocalUserIds(siteId), ...remoteUserIds.flat()])];
     },
     disconnectUsers(userIds) {
       if (userIds.length > 0) io.in(userIds.map(getUserRoom)).disconnectSockets(true);
     },
     disconnectAll: () => void io.engine.close(),
     async close() {
+      clearInterval(revalidationTimer);
       await io.close();
+      clearTimeout(recoveryTimer);
       await pool.end();
     },
   };
