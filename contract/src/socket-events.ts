@@ -17,6 +17,8 @@ export interface SocketEvents {
   'help:updated': (event: { alertId: string }) => void;
   /** To the site's leads, when a channel's delivery succeeded or failed. */
   'delivery:updated': (event: { alertId: string }) => void;
+  /** To the site's members, when a zone outline of a sent alert became available. */
+  'map:updated': () => void;
   /** To the recipients of a notification. */
   push: (payload: PushPayload) => void;
   /** To every client of a server process that may have missed events. Clients refetch. */

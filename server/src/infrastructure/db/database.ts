@@ -16,10 +16,26 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const POOL_SIZE = 10;
 
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+
+function createDatabase(pool: pg.Pool): Database {
+  const db = drizzle(pool, DRIZZLE_CONFIG);
+  // Given a pool, Drizzle never releases a connection whose BEGIN failed, so we check it out ourselves.
+  db.transaction = async (runTransaction, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(runTransaction, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
 /** Connects to `databaseUrl` and applies pending migrations. */
 export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = createPool(databaseUrl, POOL_SIZE, logger);
-  const db = drizzle(pool, { casing: 'snake_case' });
+  const db = createDatabase(pool);
   const lockClient = await pool.connect().catch((error: Error & { code?: string }) => {
     throw new StartupError(
       `Cannot connect to PostgreSQL (${error.message || error.code}). Check DATABASE_URL.`,
