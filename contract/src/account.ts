@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fields';
+import { createTextSchema, idSchema, nameSchema, timestampSchema } from './fields';
 import { membershipSchema } from './memberships';
 import type { RouteTable } from './route';
 
@@ -30,12 +30,48 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+/** 7 to 15 digits, with an optional leading plus and the usual separators. */
+const PHONE_PATTERN = /^\+?[ ().-]*(\d[ ().-]*){7,15}$/;
+
+export const profileSchema = z.object({
+  displayName: nameSchema,
+  /** An empty string or null removes the number. */
+  phone: createTextSchema(30)
+    .refine(phone => phone === '' || PHONE_PATTERN.test(phone))
+    .nullable()
+    .transform(phone => phone || null),
+});
+
+export const accountUpdateSchema = profileSchema
+  .extend({
+    biometricEnabled: z.boolean(),
+    notificationsEnabled: z.boolean(),
+    pushToken: createTextSchema(4096).min(1).nullable(),
+  })
+  .partial();
+export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
+
+export const DELETE_CONFIRMATION = 'DELETE';
+
+const solelyLedSitesSchema = z.object({
+  sites: z.array(z.object({ id: idSchema, name: z.string() })),
+});
+export type SolelyLedSites = z.infer<typeof solelyLedSitesSchema>;
+
 export const accountRoutes = {
   getAccount: {
     method: 'GET',
     path: '/account',
     access: 'member',
     summary: "Get the caller's user, membership and organization",
+    response: accountSchema,
+  },
+  updateAccount: {
+    method: 'PUT',
+    path: '/account',
+    access: 'member',
+    summary: "Change the given fields of the caller's user",
+    body: accountUpdateSchema,
     response: accountSchema,
   },
 } satisfies RouteTable;

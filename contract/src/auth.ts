@@ -4,6 +4,9 @@ import { emailSchema } from './fields';
 import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 
+export const INVITE_LIFETIME_DAYS = 14;
+export const PASSWORD_RESET_LIFETIME_MINUTES = 60;
+
 const tokenSchema = z.string().min(1).max(200);
 
 export const sessionTokensSchema = z.object({

@@ -6,6 +6,10 @@ export function createAccountStub(records: SharedRecords): StubModule<typeof acc
     records: {},
     handlers: {
       getAccount: () => records.account,
+      updateAccount({ body }) {
+        Object.assign(records.account.user, body);
+        return records.account;
+      },
     },
   };
 }

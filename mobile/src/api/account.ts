@@ -1,4 +1,4 @@
-import { buildRequest, routes, type Account } from '@frostcall/contract';
+import { buildRequest, routes, type Account, type AccountUpdate } from '@frostcall/contract';
 import { api } from './api';
 
 export const accountApi = api.injectEndpoints({
@@ -7,7 +7,11 @@ export const accountApi = api.injectEndpoints({
       query: () => buildRequest(routes.getAccount, {}),
       providesTags: ['Account'],
     }),
+    updateAccount: build.mutation<Account, AccountUpdate>({
+      query: body => buildRequest(routes.updateAccount, { body }),
+      invalidatesTags: ['Account'],
+    }),
   }),
 });
 
-export const { useGetAccountQuery } = accountApi;
+export const { useGetAccountQuery, useUpdateAccountMutation } = accountApi;

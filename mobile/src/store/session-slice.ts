@@ -1,41 +1,85 @@
 import type { Account } from '@frostcall/contract';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { accountApi } from '../api/account';
 
-export type SessionEndReason = 'signed_out' | 'revoked';
+export type SessionEndReason = 'signed_out' | 'revoked' | 'unlock_failed' | 'account_deleted';
 
 interface SessionState {
   account: Account | null;
   /** Why the previous session ended, for the notice on Sign-in. */
   endReason: SessionEndReason | null;
+  /** The users who turned on biometric unlock on this device. It survives a sign-out. */
+  biometricUserIds: string[];
+  /** Failed prompts and wrong passwords since the last unlock. */
+  unlockFailureCount: number;
 }
 
-const initialState: SessionState = { account: null, endReason: null };
+const initialState: SessionState = {
+  account: null,
+  endReason: null,
+  biometricUserIds: [],
+  unlockFailureCount: 0,
+};
+
+const { getAccount, updateAccount } = accountApi.endpoints;
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted: (_state, action: PayloadAction<Account>) => ({
+    sessionStarted: ({ biometricUserIds }, action: PayloadAction<Account>) => ({
       ...initialState,
+      biometricUserIds,
       account: action.payload,
     }),
-    sessionEnded: (_state, action: PayloadAction<SessionEndReason>) => ({
+    sessionEnded: ({ biometricUserIds }, action: PayloadAction<SessionEndReason>) => ({
       ...initialState,
+      biometricUserIds,
       endReason: action.payload,
     }),
+    biometricSettingChanged(state, action: PayloadAction<{ userId: string; isEnabled: boolean }>) {
+      const { userId, isEnabled } = action.payload;
+      state.biometricUserIds = state.biometricUserIds.filter(id => id !== userId);
+      if (isEnabled) state.biometricUserIds.push(userId);
+    },
+    unlockFailed(state) {
+      state.unlockFailureCount += 1;
+    },
+    unlockSucceeded(state) {
+      state.unlockFailureCount = 0;
+    },
   },
   extraReducers(builder) {
-    builder.addMatcher(accountApi.endpoints.getAccount.matchFulfilled, (state, action) => {
-      if (state.account?.user.id === action.payload.user.id) state.account = action.payload;
-    });
+    builder.addMatcher(
+      isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
+      (state, action) => {
+        if (state.account?.user.id === action.payload.user.id) state.account = action.payload;
+      },
+    );
   },
   selectors: {
     selectAccount: state => state.account,
     selectIsSignedIn: state => state.account !== null,
     selectIsLead: state => state.account?.membership.role === 'lead',
+    selectSessionEndReason: state => state.endReason,
+    selectIsBiometricEnabled: ({ account, biometricUserIds }) =>
+      account !== null && biometricUserIds.includes(account.user.id),
+    selectUnlockFailureCount: state => state.unlockFailureCount,
   },
 });
 
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectAccount, selectIsSignedIn, selectIsLead } = sessionSlice.selectors;
+export const {
+  sessionStarted,
+  sessionEnded,
+  biometricSettingChanged,
+  unlockFailed,
+  unlockSucceeded,
+} = sessionSlice.actions;
+export const {
+  selectAccount,
+  selectIsSignedIn,
+  selectIsLead,
+  selectSessionEndReason,
+  selectIsBiometricEnabled,
+  selectUnlockFailureCount,
+} = sessionSlice.selectors;

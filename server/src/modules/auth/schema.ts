@@ -1,5 +1,6 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../infrastructure/db/columns';
+import { users } from '../account/schema';
 import { memberships } from '../memberships/schema';
 
 /** One row per signed-in device. Tokens are stored as keyed hashes. */
@@ -19,3 +20,33 @@ export const sessions = pgTable(
   },
   table => [index().on(table.membershipId)],
 );
+
+/** A membership's current invite. The link's token is the signed `id`. */
+export const invites = pgTable('invites', {
+  id: createIdColumn(),
+  membershipId: uuid()
+    .notNull()
+    .unique()
+    .references(() => memberships.id, { onDelete: 'cascade' }),
+  acceptedAt: createTimestampColumn(),
+});
+
+/** The link's token is the signed `id`. */
+export const passwordResets = pgTable(
+  'password_resets',
+  {
+    id: createIdColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  table => [index().on(table.userId)],
+);
+
+/** Fixed-window counters. `key` is a keyed hash, so no row holds an email or IP address. */
+export const throttleCounters = pgTable('throttle_counters', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
+});

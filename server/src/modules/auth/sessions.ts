@@ -2,6 +2,7 @@ import { ApiError, type SessionTokens } from '@frostcall/contract';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Executor } from '../../infrastructure/db/database';
 import { memberships } from '../memberships/schema';
 import { organizations } from '../organizations/schema';
 import type { Caller } from './caller';
@@ -84,4 +85,14 @@ export async function refreshSession(
 export async function revokeSession({ db, realtime }: Context, caller: Caller): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, caller.sessionId));
   realtime.disconnectUsers([caller.userId]);
+}
+
+/** After the transaction commits, the caller must disconnect the members' sockets. */
+export async function revokeMembershipSessions(
+  executor: Executor,
+  membershipIds: string[],
+): Promise<void> {
+  await executor
+    .delete(sessions)
+    .where(sql`${sessions.membershipId} = any(${sql.param(membershipIds)}::uuid[])`);
 }

@@ -3,4 +3,5 @@ import type { AccessCases } from '../access-case';
 
 export const accountCases: AccessCases<typeof accountRoutes> = {
   getAccount: () => ({ input: {}, outsiderResult: 'success' }),
+  updateAccount: () => ({ input: { body: { phone: '716 555 0142' } }, outsiderResult: 'success' }),
 };
