@@ -61,6 +61,19 @@ CREATE TABLE "audit_events" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	CONSTRAINT "invites_membershipId_unique" UNIQUE("membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"membership_id" uuid NOT NULL,
@@ -71,6 +84,12 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_sessionTokenHash_unique" UNIQUE("session_token_hash"),
 	CONSTRAINT "sessions_refreshTokenHash_unique" UNIQUE("refresh_token_hash"),
 	CONSTRAINT "sessions_previousRefreshTokenHash_unique" UNIQUE("previous_refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "throttle_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "channels" (
@@ -179,6 +198,8 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_edited_source_event_id_source_events
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_edited_by_users_id_fk" FOREIGN KEY ("edited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channels" ADD CONSTRAINT "channels_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channels" ADD CONSTRAINT "channels_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -200,6 +221,7 @@ CREATE INDEX "alerts_hazard_key_site_id_index" ON "alerts" USING btree ("hazard_
 CREATE INDEX "alerts_site_feed" ON "alerts" USING btree ("site_id","sent_at","id") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "alerts_organization_feed" ON "alerts" USING btree ("org_id","sent_at","id") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "audit_events_alert_id_id_index" ON "audit_events" USING btree ("alert_id","id");--> statement-breakpoint
+CREATE INDEX "password_resets_user_id_index" ON "password_resets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_membership_id_index" ON "sessions" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "channels_site_id_index" ON "channels" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "check_ins_user_id_index" ON "check_ins" USING btree ("user_id");--> statement-breakpoint
