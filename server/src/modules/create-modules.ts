@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { JobHandler } from '../infrastructure/jobs/job';
 import { createAccountModule } from './account/routes';
 import { createAlertModule } from './alerts/routes';
+import { createAppLinksPlugin } from './app-links/routes';
 import { createAuthModule } from './auth/routes';
 import { createChannelModule } from './channels/routes';
 import { createCheckInModule } from './check-ins/routes';
@@ -56,6 +57,9 @@ export function createModules(context: Context): Modules {
       ...modules.weather.handlers,
     },
     jobHandlers: Object.values(modules).flatMap(module => module.jobHandlers ?? []),
-    pagesPlugins: Object.values(modules).flatMap(module => module.pagesPlugin ?? []),
+    pagesPlugins: [
+      ...Object.values(modules).flatMap(module => module.pagesPlugin ?? []),
+      createAppLinksPlugin(context.config),
+    ],
   };
 }
