@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fields';
-import type { RouteTable } from './route';
+import { createTextSchema, emailSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import { LIMITS } from './limits';
+import { createPageSchema, pageQuerySchema } from './pagination';
+import type { Route, RouteTable } from './route';
 
 export const roleSchema = z.enum(['employee', 'lead']);
 export type Role = z.infer<typeof roleSchema>;
@@ -20,6 +22,117 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-export const membershipErrorStatuses = {} as const;
+/** A membership as a lead sees it. `siteIds` omits archived sites. */
+export const personSchema = membershipSchema.extend({
+  email: z.string(),
+  /** Null until the invite is accepted. */
+  displayName: z.string().nullable(),
+  /** Null unless `status` is `invited`. */
+  inviteExpiresAt: timestampSchema.nullable(),
+});
+export type Person = z.infer<typeof personSchema>;
 
-export const membershipRoutes = {} satisfies RouteTable;
+export const peopleFilterSchema = z.object({
+  /** Literal text that the name or the email address contains, in any letter case. */
+  search: createTextSchema(LIMITS.emailLength).optional(),
+  role: roleSchema.optional(),
+  status: membershipStatusSchema.optional(),
+});
+export type PeopleFilter = z.infer<typeof peopleFilterSchema>;
+
+export const peoplePageSchema = createPageSchema(personSchema).extend({
+  /** The number of people who match the filter, on all pages. */
+  totalCount: z.int(),
+});
+export type PeoplePage = z.infer<typeof peoplePageSchema>;
+
+const siteIdsSchema = z.array(idSchema.toLowerCase());
+
+export const personInviteSchema = z.object({
+  email: emailSchema,
+  role: roleSchema,
+  siteIds: siteIdsSchema.min(1),
+});
+export type PersonInvite = z.infer<typeof personInviteSchema>;
+
+/** An omitted field keeps its value, and so does every site that the caller does not hold. */
+export const personChangeSchema = z
+  .object({ role: roleSchema, siteIds: siteIdsSchema, status: membershipStatusSchema })
+  .partial();
+export type PersonChange = z.infer<typeof personChangeSchema>;
+
+/** Counts over the caller's sites, for the Manage tab and the set-up checklist. */
+export const setupStatusSchema = z.object({
+  siteCount: z.int(),
+  /** Active and invited people, the caller included. */
+  personCount: z.int(),
+  invitedCount: z.int(),
+  channelCount: z.int(),
+  /** Channels whose latest test succeeded. */
+  testedChannelCount: z.int(),
+  hasSentAlert: z.boolean(),
+});
+export type SetupStatus = z.infer<typeof setupStatusSchema>;
+
+export const membershipErrorStatuses = {
+  sites_not_held: 403,
+  last_lead: 409,
+  active_elsewhere: 409,
+  invite_not_pending: 409,
+} as const;
+
+const personAction = { access: 'lead', params: idParamsSchema } satisfies Partial<Route>;
+
+export const membershipRoutes = {
+  listPeople: {
+    method: 'GET',
+    path: '/people',
+    access: 'lead',
+    summary: "List the people at the caller's sites, and those with no site, by name",
+    query: pageQuerySchema.extend(peopleFilterSchema.shape),
+    response: peoplePageSchema,
+  },
+  getPerson: {
+    ...personAction,
+    method: 'GET',
+    path: '/people/:id',
+    summary: 'Get one person',
+    response: personSchema,
+  },
+  invitePerson: {
+    method: 'POST',
+    path: '/people',
+    access: 'lead',
+    summary: 'Invite a person by email. For an existing member, add the sites',
+    body: personInviteSchema,
+    response: personSchema,
+  },
+  updatePerson: {
+    ...personAction,
+    method: 'PUT',
+    path: '/people/:id',
+    summary: "Change a person's role, sites or status",
+    body: personChangeSchema,
+    response: personSchema,
+  },
+  resendInvite: {
+    ...personAction,
+    method: 'POST',
+    path: '/people/:id/resend-invite',
+    summary: 'Email a new invite link, which replaces the earlier one',
+    response: personSchema,
+  },
+  revokeInvite: {
+    ...personAction,
+    method: 'DELETE',
+    path: '/people/:id',
+    summary: 'Revoke an invite that was never accepted, and remove the person',
+  },
+  getSetupStatus: {
+    method: 'GET',
+    path: '/setup-status',
+    access: 'lead',
+    summary: "Count the caller's sites, people and channels",
+    response: setupStatusSchema,
+  },
+} satisfies RouteTable;

@@ -1,7 +1,30 @@
 import { z } from 'zod';
-import { idSchema } from './fields';
+import { EVENT_TYPES } from './event-types';
+import { idParamsSchema, idSchema, nameSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
-import type { RouteTable } from './route';
+import type { Route, RouteTable } from './route';
+import { ratedSeveritySchema } from './severity';
+
+export const MAX_ZONE_CODE_COUNT = 50;
+
+export const weatherRuleSchema = z.object({
+  id: idSchema,
+  siteId: idSchema,
+  eventTypes: z.array(z.string()),
+  minSeverity: ratedSeveritySchema,
+  autoDraft: z.boolean(),
+});
+export type WeatherRule = z.infer<typeof weatherRuleSchema>;
+
+export const weatherRuleInputSchema = z.object({
+  eventTypes: z
+    .array(z.enum(EVENT_TYPES.map(eventType => eventType.name)))
+    .min(1)
+    .max(EVENT_TYPES.length),
+  minSeverity: ratedSeveritySchema,
+  autoDraft: z.boolean(),
+});
+export type WeatherRuleInput = z.infer<typeof weatherRuleInputSchema>;
 
 export const siteSchema = z.object({
   id: idSchema,
@@ -10,13 +33,40 @@ export const siteSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   zoneCodes: z.array(z.string()),
+  /** The subset of `zoneCodes` that came from the weather service's lookup. A move replaces them. */
+  lookupZoneCodes: z.array(z.string()).optional(),
   isHub: z.boolean(),
   /** IANA name. Null until the weather service's lookup has succeeded. */
   timeZone: z.string().nullable(),
+  /** Present in the list that a lead receives. */
+  rule: weatherRuleSchema.optional(),
 });
 export type Site = z.infer<typeof siteSchema>;
 
-export const siteErrorStatuses = { outside_coverage: 400 } as const;
+/** A forecast zone (`NYZ010`) or a county (`NYC029`). */
+export const zoneCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}[CZ]\d{3}$/);
+
+export const siteInputSchema = z.object({
+  name: nameSchema,
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  /** Added to the codes that the lookup finds. An update that omits it keeps the typed codes. */
+  zoneCodes: z.array(zoneCodeSchema).max(MAX_ZONE_CODE_COUNT).optional(),
+  isHub: z.boolean().optional(),
+});
+export type SiteInput = z.infer<typeof siteInputSchema>;
+
+export const siteErrorStatuses = {
+  outside_coverage: 400,
+  duplicate_site_name: 409,
+  unresolved_help_request: 409,
+} as const;
+
+const siteAction = { access: 'lead', params: idParamsSchema } satisfies Partial<Route>;
 
 export const siteRoutes = {
   listSites: {
@@ -26,5 +76,42 @@ export const siteRoutes = {
     summary: "List the caller's sites by name",
     query: pageQuerySchema,
     response: createPageSchema(siteSchema),
+  },
+  createSite: {
+    method: 'POST',
+    path: '/sites',
+    access: 'lead',
+    summary: 'Create a site with the default weather rule and the caller as its lead',
+    body: siteInputSchema,
+    response: siteSchema,
+  },
+  updateSite: {
+    ...siteAction,
+    method: 'PUT',
+    path: '/sites/:id',
+    summary: "Change a site's name, location, zone codes or hub flag",
+    body: siteInputSchema,
+    response: siteSchema,
+  },
+  archiveSite: {
+    ...siteAction,
+    method: 'DELETE',
+    path: '/sites/:id',
+    summary: 'Archive a site and expire its drafts. Its sent alerts and check-ins remain',
+  },
+  getWeatherRule: {
+    ...siteAction,
+    method: 'GET',
+    path: '/sites/:id/rule',
+    summary: "Get a site's weather rule",
+    response: weatherRuleSchema,
+  },
+  updateWeatherRule: {
+    ...siteAction,
+    method: 'PUT',
+    path: '/sites/:id/rule',
+    summary: "Replace a site's weather rule",
+    body: weatherRuleInputSchema,
+    response: weatherRuleSchema,
   },
 } satisfies RouteTable;

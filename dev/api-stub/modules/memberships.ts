@@ -1,9 +1,86 @@
-import type { membershipRoutes } from '@frostcall/contract';
-import type { SharedRecords, StubModule } from '../stub-module';
+import { randomUUID } from 'node:crypto';
+import {
+  INVITE_LIFETIME_DAYS,
+  type membershipRoutes,
+  type Person,
+  type SetupStatus,
+} from '@frostcall/contract';
+import { getRelativeTime, STUB_ORG_ID, STUB_SITE_ID } from '../builders';
+import { getRecord, paginateItems, type StubModule } from '../stub-module';
 
-export function createMembershipStub(records: SharedRecords): StubModule<typeof membershipRoutes> {
+interface MembershipRecords {
+  people: Map<string, Person>;
+  setupStatus: SetupStatus;
+}
+
+export function buildPerson(values: Partial<Person> = {}): Person {
   return {
-    records: {},
-    handlers: {},
+    id: randomUUID(),
+    orgId: STUB_ORG_ID,
+    userId: randomUUID(),
+    email: 'amir.khan@lakeside.example',
+    displayName: 'Amir Khan',
+    role: 'employee',
+    siteIds: [STUB_SITE_ID],
+    status: 'active',
+    invitedAt: getRelativeTime(-100_000),
+    inviteExpiresAt: null,
+    ...values,
+  };
+}
+
+function buildInviteTimes(): Pick<Person, 'invitedAt' | 'inviteExpiresAt'> {
+  return {
+    invitedAt: getRelativeTime(0),
+    inviteExpiresAt: getRelativeTime(INVITE_LIFETIME_DAYS * 24 * 60),
+  };
+}
+
+export function buildInvitee(values: Partial<Person> = {}): Person {
+  return buildPerson({
+    userId: null,
+    email: 'june.lee@lakeside.example',
+    displayName: null,
+    status: 'invited',
+    ...buildInviteTimes(),
+    ...values,
+  });
+}
+
+export function createMembershipStub(): StubModule<typeof membershipRoutes, MembershipRecords> {
+  const people = new Map<string, Person>();
+  const setupStatus = {
+    siteCount: 1,
+    personCount: 214,
+    invitedCount: 12,
+    channelCount: 3,
+    testedChannelCount: 2,
+    hasSentAlert: true,
+  };
+
+  return {
+    records: { people, setupStatus },
+    handlers: {
+      listPeople({ query }) {
+        const { search = '', role, status } = query;
+        const matches = [...people.values()].filter(
+          person =>
+            `${person.displayName} ${person.email}`.toLowerCase().includes(search.toLowerCase()) &&
+            person.role === (role ?? person.role) &&
+            person.status === (status ?? person.status),
+        );
+        return { ...paginateItems(matches, query), totalCount: matches.length };
+      },
+      getPerson: ({ params }) => getRecord(people, params.id),
+      invitePerson({ body }) {
+        const invitee = buildInvitee(body);
+        people.set(invitee.id, invitee);
+        return invitee;
+      },
+      updatePerson: ({ params, body }) => Object.assign(getRecord(people, params.id), body),
+      resendInvite: ({ params }) => Object.assign(getRecord(people, params.id), buildInviteTimes()),
+      revokeInvite: ({ params }) => void people.delete(params.id),
+      getSetupStatus: () => setupStatus,
+    },
   };
 }

@@ -36,3 +36,4 @@ export const memberships = pgTable(
     index().using('gin', table.siteIds),
   ],
 );
+export type MembershipRow = typeof memberships.$inferSelect;

@@ -6,12 +6,13 @@ import {
   type PageQuery,
   type Site,
 } from '@frostcall/contract';
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { decodeCursor, toPage } from '../../infrastructure/db/pagination';
-import { isInScope, type Caller } from '../auth/caller';
-import { sites } from './schema';
+import type { Caller } from '../auth/caller';
+import { sites, weatherRules } from './schema';
+import { isCallerSite } from './select-site';
 
 const sortKeySchema = z.tuple([createTextSchema(LIMITS.nameLength), idSchema]);
 
@@ -22,17 +23,20 @@ export async function listSites(
 ): Promise<Page<Site>> {
   const sortKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
   const rows = await db
-    .select()
+    .select({ site: sites, rule: weatherRules })
     .from(sites)
+    .leftJoin(weatherRules, eq(weatherRules.siteId, sites.id))
     .where(
       and(
-        isInScope(caller, { orgId: sites.orgId, siteId: sites.id }),
-        isNull(sites.archivedAt),
+        isCallerSite(caller),
         sortKey &&
           sql`(lower(${sites.name}), ${sites.id}) > (lower(${sortKey[0]}), ${sortKey[1]}::uuid)`,
       ),
     )
     .orderBy(sql`lower(${sites.name})`, sites.id)
     .limit(limit + 1);
-  return toPage(rows, limit, site => [site.name, site.id]);
+  const items = rows.map(({ site, rule }) =>
+    rule && caller.role === 'lead' ? { ...site, rule } : site,
+  );
+  return toPage(items, limit, site => [site.name, site.id]);
 }

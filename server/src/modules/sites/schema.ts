@@ -38,3 +38,5 @@ export const weatherRules = pgTable('weather_rules', {
   minSeverity: text(toEnumConfig(ratedSeveritySchema)).notNull(),
   autoDraft: boolean().notNull(),
 });
+
+export type SiteRow = typeof sites.$inferSelect;

@@ -1,4 +1,35 @@
 import type { membershipRoutes } from '@frostcall/contract';
-import type { AccessCases } from '../access-case';
+import type { AccessCase, AccessCases, AccessFixture } from '../access-case';
 
-export const membershipCases: AccessCases<typeof membershipRoutes> = {};
+async function createInviteeCase({
+  lead,
+  site,
+}: AccessFixture): Promise<AccessCase<{ params: { id: string } }>> {
+  const invitee = await lead.invitePerson({
+    body: { email: 'ana@example.com', role: 'employee', siteIds: [site.id] },
+  });
+  return {
+    input: { params: invitee },
+    outsiderResult: 'not_found',
+    privateValues: [invitee.email],
+  };
+}
+
+export const membershipCases: AccessCases<typeof membershipRoutes> = {
+  listPeople: () => ({ input: { query: {} }, outsiderResult: 'success' }),
+  getPerson: ({ employee }) => ({
+    input: { params: { id: employee.membershipId } },
+    outsiderResult: 'not_found',
+  }),
+  invitePerson: ({ site }) => ({
+    input: { body: { email: 'ana@example.com', role: 'employee', siteIds: [site.id] } },
+    outsiderResult: 'not_found',
+  }),
+  updatePerson: ({ employee }) => ({
+    input: { params: { id: employee.membershipId }, body: { status: 'deactivated' } },
+    outsiderResult: 'not_found',
+  }),
+  resendInvite: createInviteeCase,
+  revokeInvite: createInviteeCase,
+  getSetupStatus: () => ({ input: {}, outsiderResult: 'success' }),
+};

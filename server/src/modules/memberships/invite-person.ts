@@ -1,0 +1,99 @@
+import { ApiError, type Person, type PersonInvite } from '@frostcall/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Executor } from '../../infrastructure/db/database';
+import { getOnlyRow } from '../../infrastructure/db/rows';
+import type { Caller } from '../auth/caller';
+import { issueInvites } from '../auth/invites';
+import { applyMembershipChange, lockMembership } from './change-membership';
+import { assertHoldsAllSites, assertHoldsSite, lockLeadScope, type LeadScope } from './lead-scope';
+import { memberships, type MembershipRow } from './schema';
+import { getChangedPerson } from './select-people';
+
+/** Reads no user and no other organization, so the result says nothing about the address. */
+async function insertInvitee(
+  transaction: Executor,
+  orgId: string,
+  invite: PersonInvite,
+): Promise<MembershipRow> {
+  const invitee = getOnlyRow(
+    await transaction
+      .insert(memberships)
+      .values({ ...invite, orgId, status: 'invited' })
+      .returning(),
+  );
+  await issueInvites(transaction, [invitee.id]);
+  return invitee;
+}
+
+/** Adds the sites and reactivates the member. An active lead is never demoted by an invite. */
+async function repeatInvite(
+  transaction: Executor,
+  scope: LeadScope,
+  member: MembershipRow,
+  invite: PersonInvite,
+): Promise<string[]> {
+  const changedUserIds = await applyMembershipChange(transaction, scope, member, {
+    role: member.status === 'active' && member.role === 'lead' ? 'lead' : invite.role,
+    siteIds: [...member.siteIds, ...invite.siteIds],
+    status: 'active',
+  });
+  if (member.status === 'invited') await issueInvites(transaction, [member.id]);
+  return changedUserIds;
+}
+
+export async function invitePerson(
+  { db, realtime }: Context,
+  caller: Caller,
+  input: PersonInvite,
+): Promise<Person> {
+  const { person, changedUserIds } = await db.transaction(async transaction => {
+    const scope = await lockLeadScope(transaction, caller);
+    // A lead's own `siteIds` include archived sites, which are not granted.
+    const siteIds = [...new Set(input.siteIds)].filter(
+      id => scope.siteNames.has(id) || !caller.siteIds.includes(id),
+    );
+    if (siteIds.length === 0) throw new ApiError('not_found', 'body.siteIds: every site is archived');
+    for (const siteId of siteIds) assertHoldsSite(scope, siteId);
+    const invite = { ...input, siteIds };
+
+    const [member] = await transaction
+      .select()
+      .from(memberships)
+      .where(and(eq(memberships.orgId, scope.orgId), eq(memberships.email, invite.email)))
+      .for('no key update');
+    const { id } = member ?? (await insertInvitee(transaction, scope.orgId, invite));
+    return {
+      changedUserIds: member ? await repeatInvite(transaction, scope, member, invite) : [],
+      person: await getChangedPerson(transaction, scope, id),
+    };
+  });
+  realtime.disconnectUsers(changedUserIds);
+  return person;
+}
+
+export function resendInvite({ db }: Context, caller: Caller, id: string): Promise<Person> {
+  return db.transaction(async transaction => {
+    const scope = await lockLeadScope(transaction, caller);
+    const member = await lockMembership(transaction, scope, id);
+    if (member.status !== 'invited')
+      throw new ApiError('invite_not_pending', `Person ${id} has status ${member.status}`);
+    await issueInvites(transaction, [id]);
+    return getChangedPerson(transaction, scope, id);
+  });
+}
+
+export function revokeInvite({ db }: Context, caller: Caller, id: string): Promise<void> {
+  return db.transaction(async transaction => {
+    const scope = await lockLeadScope(transaction, caller);
+    const member = await lockMembership(transaction, scope, id);
+    if (member.userId) {
+      throw new ApiError(
+        'invite_not_pending',
+        `Person ${id} has accepted the invite. Set status to deactivated instead`,
+      );
+    }
+    assertHoldsAllSites(scope, member.siteIds);
+    await transaction.delete(memberships).where(eq(memberships.id, id));
+  });
+}
