@@ -97,6 +97,7 @@ export async function applyMembershipChange(
   scope: LeadScope,
   member: MembershipRow,
   change: PersonChange,
+  now: Date,
 ): Promise<string[]> {
   const values: MembershipValues = {
     role: change.role ?? member.role,
@@ -116,12 +117,12 @@ export async function applyMembershipChange(
   }
   if (values.status === 'deactivated') await revokeMembershipSessions(transaction, [member.id]);
   if (values.status === 'invited' && member.status === 'deactivated')
-    await issueInvites(transaction, [member.id]);
+    await issueInvites(transaction, [member.id], now);
   return member.status === 'active' && member.userId ? [member.userId] : [];
 }
 
 export async function updatePerson(
-  { db, realtime }: Context,
+  { db, clock, realtime }: Context,
   caller: Caller,
   id: string,
   change: PersonChange,
@@ -130,7 +131,7 @@ export async function updatePerson(
     const scope = await lockLeadScope(transaction, caller);
     const member = await lockMembership(transaction, scope, id);
     return {
-      changedUserIds: await applyMembershipChange(transaction, scope, member, change),
+      changedUserIds: await applyMembershipChange(transaction, scope, member, change, clock.now()),
       person: await getChangedPerson(transaction, scope, id),
     };
   });

@@ -1,4 +1,4 @@
-import { ApiError, type Person, type PersonInvite } from '@frostcall/contract';
+import { ApiError, type Person, type PersonChange, type PersonInvite } from '@frostcall/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
@@ -15,6 +15,7 @@ async function insertInvitee(
   transaction: Executor,
   orgId: string,
   invite: PersonInvite,
+  now: Date,
 ): Promise<MembershipRow> {
   const invitee = getOnlyRow(
     await transaction
@@ -22,7 +23,7 @@ async function insertInvitee(
       .values({ ...invite, orgId, status: 'invited' })
       .returning(),
   );
-  await issueInvites(transaction, [invitee.id]);
+  await issueInvites(transaction, [invitee.id], now);
   return invitee;
 }
 
@@ -32,28 +33,32 @@ async function repeatInvite(
   scope: LeadScope,
   member: MembershipRow,
   invite: PersonInvite,
+  now: Date,
 ): Promise<string[]> {
-  const changedUserIds = await applyMembershipChange(transaction, scope, member, {
+  const change: PersonChange = {
     role: member.status === 'active' && member.role === 'lead' ? 'lead' : invite.role,
     siteIds: [...member.siteIds, ...invite.siteIds],
     status: 'active',
-  });
-  if (member.status === 'invited') await issueInvites(transaction, [member.id]);
+  };
+  const changedUserIds = await applyMembershipChange(transaction, scope, member, change, now);
+  if (member.status === 'invited') await issueInvites(transaction, [member.id], now);
   return changedUserIds;
 }
 
 export async function invitePerson(
-  { db, realtime }: Context,
+  { db, clock, realtime }: Context,
   caller: Caller,
   input: PersonInvite,
 ): Promise<Person> {
+  const now = clock.now();
   const { person, changedUserIds } = await db.transaction(async transaction => {
     const scope = await lockLeadScope(transaction, caller);
     // A lead's own `siteIds` include archived sites, which are not granted.
     const siteIds = [...new Set(input.siteIds)].filter(
       id => scope.siteNames.has(id) || !caller.siteIds.includes(id),
     );
-    if (siteIds.length === 0) throw new ApiError('not_found', 'body.siteIds: every site is archived');
+    if (siteIds.length === 0)
+      throw new ApiError('not_found', 'body.siteIds: every site is archived');
     for (const siteId of siteIds) assertHoldsSite(scope, siteId);
     const invite = { ...input, siteIds };
 
@@ -62,9 +67,9 @@ export async function invitePerson(
       .from(memberships)
       .where(and(eq(memberships.orgId, scope.orgId), eq(memberships.email, invite.email)))
       .for('no key update');
-    const { id } = member ?? (await insertInvitee(transaction, scope.orgId, invite));
+    const { id } = member ?? (await insertInvitee(transaction, scope.orgId, invite, now));
     return {
-      changedUserIds: member ? await repeatInvite(transaction, scope, member, invite) : [],
+      changedUserIds: member ? await repeatInvite(transaction, scope, member, invite, now) : [],
       person: await getChangedPerson(transaction, scope, id),
     };
   });
@@ -72,13 +77,13 @@ export async function invitePerson(
   return person;
 }
 
-export function resendInvite({ db }: Context, caller: Caller, id: string): Promise<Person> {
+export function resendInvite({ db, clock }: Context, caller: Caller, id: string): Promise<Person> {
   return db.transaction(async transaction => {
     const scope = await lockLeadScope(transaction, caller);
     const member = await lockMembership(transaction, scope, id);
     if (member.status !== 'invited')
       throw new ApiError('invite_not_pending', `Person ${id} has status ${member.status}`);
-    await issueInvites(transaction, [id]);
+    await issueInvites(transaction, [id], clock.now());
     return getChangedPerson(transaction, scope, id);
   });
 }
@@ -87,13 +92,16 @@ export function revokeInvite({ db }: Context, caller: Caller, id: string): Promi
   return db.transaction(async transaction => {
     const scope = await lockLeadScope(transaction, caller);
     const member = await lockMembership(transaction, scope, id);
-    if (member.userId) {
+    if (member.userId && member.status !== 'invited') {
       throw new ApiError(
         'invite_not_pending',
         `Person ${id} has accepted the invite. Set status to deactivated instead`,
       );
     }
     assertHoldsAllSites(scope, member.siteIds);
-    await transaction.delete(memberships).where(eq(memberships.id, id));
+    // A former member who was invited again keeps their history, and returns to `deactivated`.
+    await (member.userId
+      ? transaction.update(memberships).set({ status: 'deactivated' }).where(eq(memberships.id, id))
+      : transaction.delete(memberships).where(eq(memberships.id, id)));
   });
 }
