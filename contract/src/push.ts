@@ -1,3 +1,4 @@
+import type { SentAlert } from './alerts';
 import type { Severity } from './severity';
 
 export type PushKind = 'alert' | 'reminder' | 'help_request' | 'help_update';
@@ -10,4 +11,9 @@ export interface PushPayload {
   title: string;
   body: string;
   severity: Severity;
+}
+
+/** The notification for a sent alert, whether the server pushes it or a background fetch finds it. */
+export function buildAlertPush({ id, title, siteName, severity }: SentAlert): PushPayload {
+  return { id, kind: 'alert', alertId: id, title, body: siteName, severity };
 }

@@ -14,6 +14,12 @@ export interface Mailer {
   close(): void;
 }
 
+/** The SMTP reply code when `error` is the refusal of one recipient, and undefined otherwise. */
+export function getRecipientRejectionCode(error: unknown): number | undefined {
+  const { command, responseCode } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' ? responseCode : undefined;
+}
+
 const SMTP_TIMEOUT_MS = 15_000;
 
 export function createMailer(
@@ -23,6 +29,7 @@ export function createMailer(
   const transport = createTransport({
     url: config.SMTP_URL,
     pool: true,
+    // Twice the background workers, so bulk email leaves connections for channels and help requests.
     maxConnections: 16,
     // Without this, nodemailer sends the password unencrypted to a server that offers no STARTTLS.
     requireTLS: new URL(config.SMTP_URL).username !== '',
@@ -37,6 +44,8 @@ export function createMailer(
         from: config.MAIL_FROM,
         to: { name: '', address: to },
         messageId: `<${messageKey}@${messageIdDomain}>`,
+        // Stops out-of-office replies.
+        headers: { 'Auto-Submitted': 'auto-generated' },
         ...renderEmail(content),
       });
     },

@@ -1,11 +1,11 @@
 import { lookup } from 'node:dns';
-import { isIP, type LookupFunction } from 'node:net';
+import type { LookupFunction } from 'node:net';
 import { Agent, request } from 'undici';
-import { isPublicAddress } from './public-address';
+import { getLiteralAddress, isPublicAddress } from './public-address';
 
 export interface WebhookResponse {
   status: number;
-  /** The start of the response body. */
+  /** Empty when the body is too large or does not arrive in time. */
   body: string;
   retryAfter: string | undefined;
 }
@@ -43,8 +43,8 @@ export function createWebhookClient({
   return {
     async post(url, payload) {
       // Node skips the lookup for an IP literal.
-      const hostname = new URL(url).hostname.replace(/^\[|\]$/g, '');
-      if (isIP(hostname) && !isAllowedAddress(hostname)) throw new BlockedAddressError();
+      const address = getLiteralAddress(url);
+      if (address && !isAllowedAddress(address)) throw new BlockedAddressError();
 
       const response = await request(url, {
         method: 'POST',
@@ -55,7 +55,8 @@ export function createWebhookClient({
       });
       return {
         status: response.statusCode,
-        body: await response.body.text(),
+        // The status has decided the result, so a failure to read the body must not cause a retry.
+        body: await response.body.text().catch(() => ''),
         retryAfter: response.headers['retry-after']?.toString(),
       };
     },

@@ -1,4 +1,4 @@
-import { channelTypeSchema } from '@frostcall/contract';
+import { channelTypeSchema, failureCauseSchema } from '@frostcall/contract';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import {
   createIdColumn,
@@ -23,6 +23,10 @@ export const channels = pgTable(
     target: text().notNull(),
     lastTestAt: createTimestampColumn(),
     lastTestResult: text({ enum: ['ok', 'failed'] }),
+    lastTestFailureCause: text(toEnumConfig(failureCauseSchema)),
+    lastTestFailedAddresses: text().array().notNull().default([]),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   table => [index().on(table.siteId)],
 );
+export type ChannelRow = typeof channels.$inferSelect;
