@@ -99,7 +99,10 @@ CREATE TABLE "channels" (
 	"type" text NOT NULL,
 	"target" text NOT NULL,
 	"last_test_at" timestamp (3) with time zone,
-	"last_test_result" text
+	"last_test_result" text,
+	"last_test_failure_cause" text,
+	"last_test_failed_addresses" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "check_ins" (
@@ -123,11 +126,25 @@ CREATE TABLE "help_requests" (
 	"handled_by" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"channel_id" uuid,
+	"channel_type" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"failure_cause" text,
+	"delivered_addresses" text[] DEFAULT '{}' NOT NULL,
+	"failed_addresses" text[] DEFAULT '{}' NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"alert_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"received_at" timestamp (3) with time zone,
 	"emailed_at" timestamp (3) with time zone,
+	"emailed_reminder_id" uuid,
 	CONSTRAINT "receipts_alert_id_user_id_pk" PRIMARY KEY("alert_id","user_id")
 );
 --> statement-breakpoint
@@ -209,6 +226,8 @@ ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_help_request_id_help_requests_
 ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_handled_by_users_id_fk" FOREIGN KEY ("handled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -227,6 +246,9 @@ CREATE INDEX "channels_site_id_index" ON "channels" USING btree ("site_id");--> 
 CREATE INDEX "check_ins_user_id_index" ON "check_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "help_requests_alert_id_user_id_index" ON "help_requests" USING btree ("alert_id","user_id");--> statement-breakpoint
 CREATE INDEX "help_requests_user_id_index" ON "help_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "deliveries_alert_id_channel_id_index" ON "deliveries" USING btree ("alert_id","channel_id");--> statement-breakpoint
+CREATE INDEX "deliveries_channel_id_index" ON "deliveries" USING btree ("channel_id");--> statement-breakpoint
+CREATE INDEX "deliveries_failed" ON "deliveries" USING btree ("updated_at") WHERE status = 'failed';--> statement-breakpoint
 CREATE INDEX "receipts_user_id_index" ON "receipts" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_org_id_email_index" ON "memberships" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_active_per_user" ON "memberships" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
