@@ -1,0 +1,57 @@
+import { getAlertPhase, type SentAlert } from '@frostcall/contract';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { formatRelativeTime, formatTime } from '../../i18n/format-time';
+import { spacing } from '../../theme/tokens';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { SeverityBadge } from './SeverityBadge';
+
+function formatPhase(alert: SentAlert, now: Date): string {
+  const phase = getAlertPhase(alert, now);
+  if (phase === 'replaced') return t('alerts.phase.replaced');
+  if (alert.kind === 'all_clear') return t('alerts.phase.allClear');
+  if (!alert.sourceEvent) return t('alerts.phase.manual');
+  const time = phase === 'upcoming' ? alert.sourceEvent.startsAt : alert.sourceEvent.endsAt;
+  return t(`alerts.phase.${phase}`, { time: formatTime(time, now, alert.siteTimeZone) });
+}
+
+/** The top of an alert's card: severity, age, title, site and time line. */
+export function AlertSummary({ alert }: { alert: SentAlert }): ReactElement {
+  const now = useNow();
+  return (
+    <View style={styles.summary}>
+      <View style={styles.header}>
+        <SeverityBadge severity={alert.severity} />
+        <Text variant="caption" color="caption">
+          {formatRelativeTime(alert.sentAt, now)}
+        </Text>
+      </View>
+      <Text variant="cardTitle">{alert.title}</Text>
+      <View style={styles.site}>
+        <View style={styles.siteIcon}>
+          <Icon name="map-marker-outline" size={16} />
+        </View>
+        <Text variant="secondary" color="secondary" style={styles.siteText}>
+          {`${alert.siteName} · ${formatPhase(alert, now)}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: spacing.xs,
+  },
+  site: { flexDirection: 'row', gap: spacing.xs },
+  siteIcon: { paddingTop: 2 },
+  siteText: { flex: 1 },
+});
