@@ -148,6 +148,17 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_alert_id_user_id_pk" PRIMARY KEY("alert_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "issue_reports" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"app_version" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "issue_reports_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -230,6 +241,8 @@ ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_alert_id_alerts_id_fk" FOREI
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_reports" ADD CONSTRAINT "issue_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issue_reports" ADD CONSTRAINT "issue_reports_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -250,6 +263,7 @@ CREATE UNIQUE INDEX "deliveries_alert_id_channel_id_index" ON "deliveries" USING
 CREATE INDEX "deliveries_channel_id_index" ON "deliveries" USING btree ("channel_id");--> statement-breakpoint
 CREATE INDEX "deliveries_failed" ON "deliveries" USING btree ("updated_at") WHERE status = 'failed';--> statement-breakpoint
 CREATE INDEX "receipts_user_id_index" ON "receipts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "issue_reports_created_at_index" ON "issue_reports" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_org_id_email_index" ON "memberships" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_active_per_user" ON "memberships" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
