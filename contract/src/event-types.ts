@@ -31,3 +31,20 @@ export const EVENT_TYPES: EventType[] = [
 
 /** The event types of a new site's rule. */
 export const DEFAULT_EVENT_TYPES = EVENT_TYPES.map(eventType => eventType.name);
+
+/** The Wind Chill products were renamed in October 2024. */
+const RENAMED_EVENTS = new Map([
+  ['Wind Chill Warning', 'Extreme Cold Warning'],
+  ['Wind Chill Watch', 'Extreme Cold Watch'],
+  ['Wind Chill Advisory', 'Cold Weather Advisory'],
+]);
+
+export function getCurrentEventName(event: string): string {
+  return RENAMED_EVENTS.get(event) ?? event;
+}
+
+/** Finds `event` in `EVENT_TYPES` by its current or retired name. */
+export function findEventType(event: string): EventType | undefined {
+  const name = getCurrentEventName(event);
+  return EVENT_TYPES.find(eventType => eventType.name === name);
+}

@@ -50,4 +50,28 @@ export const updateReasonSchema = z.enum([
 ]);
 export type UpdateReason = z.infer<typeof updateReasonSchema>;
 
-export const weatherRoutes = {} satisfies RouteTable;
+export const feedStatusSchema = z.object({
+  source: weatherSourceSchema,
+  /** The last poll that gave a usable result. Null until one has. */
+  lastSuccessAt: timestampSchema.nullable(),
+  /** True when no poll has succeeded in the last 5 minutes, so that drafts may be missing. */
+  isStale: z.boolean(),
+});
+export type FeedStatus = z.infer<typeof feedStatusSchema>;
+
+export const weatherStatusSchema = z.object({
+  /** The server's time, so that a feed's age does not depend on the device's clock. */
+  checkedAt: timestampSchema,
+  feeds: z.array(feedStatusSchema),
+});
+export type WeatherStatus = z.infer<typeof weatherStatusSchema>;
+
+export const weatherRoutes = {
+  getWeatherStatus: {
+    method: 'GET',
+    path: '/weather/status',
+    access: 'lead',
+    summary: "Get when each of the organization's weather sources last answered",
+    response: weatherStatusSchema,
+  },
+} satisfies RouteTable;

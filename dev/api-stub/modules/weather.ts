@@ -1,9 +1,29 @@
-import type { weatherRoutes } from '@frostcall/contract';
-import type { SharedRecords, StubModule } from '../stub-module';
+import type { WeatherSource, weatherRoutes } from '@frostcall/contract';
+import type { StubModule } from '../stub-module';
 
-export function createWeatherStub(records: SharedRecords): StubModule<typeof weatherRoutes> {
+interface WeatherRecords {
+  /** `ageMs` is the time since the source last answered, or null if it never has. */
+  weatherFeeds: { source: WeatherSource; ageMs: number | null; isStale: boolean }[];
+}
+
+export function createWeatherStub(): StubModule<typeof weatherRoutes, WeatherRecords> {
+  const weatherFeeds: WeatherRecords['weatherFeeds'] = [
+    { source: 'nws', ageMs: 18_000, isStale: false },
+  ];
   return {
-    records: {},
-    handlers: {},
+    records: { weatherFeeds },
+    handlers: {
+      getWeatherStatus() {
+        const now = new Date();
+        return {
+          checkedAt: now.toISOString(),
+          feeds: weatherFeeds.map(({ source, ageMs, isStale }) => ({
+            source,
+            isStale,
+            lastSuccessAt: ageMs === null ? null : new Date(now.getTime() - ageMs).toISOString(),
+          })),
+        };
+      },
+    },
   };
 }

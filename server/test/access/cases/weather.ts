@@ -1,4 +1,6 @@
 import type { weatherRoutes } from '@frostcall/contract';
 import type { AccessCases } from '../access-case';
 
-export const weatherCases: AccessCases<typeof weatherRoutes> = {};
+export const weatherCases: AccessCases<typeof weatherRoutes> = {
+  getWeatherStatus: () => ({ input: {}, outsiderResult: 'success' }),
+};

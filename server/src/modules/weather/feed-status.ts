@@ -1,0 +1,41 @@
+import type { FeedStatus, WeatherSource, WeatherStatus } from '@frostcall/contract';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Executor } from '../../infrastructure/db/database';
+import { getOnlyRow } from '../../infrastructure/db/rows';
+import type { Caller } from '../auth/caller';
+import { organizations } from '../organizations/schema';
+import { feedStates } from './schema';
+
+const STALE_AFTER_MS = 5 * 60_000;
+
+/** Returns the status of each of `sources`, including one that has never been polled. */
+export async function getFeedStatuses(
+  executor: Executor,
+  now: Date = new Date(),
+  sources: WeatherSource[] = ['nws'],
+): Promise<FeedStatus[]> {
+  const states = await executor.select().from(feedStates);
+  return sources.map(source => {
+    const lastSuccessAt = states.find(state => state.source === source)?.lastSuccessAt;
+    return {
+      source,
+      lastSuccessAt: lastSuccessAt?.toISOString() ?? null,
+      isStale: !lastSuccessAt || now.getTime() - lastSuccessAt.getTime() >= STALE_AFTER_MS,
+    };
+  });
+}
+
+export function listPolledSources({ config }: Pick<Context, 'config'>): WeatherSource[] {
+  return config.IPAWS_BASE_URL ? ['nws', 'ipaws'] : ['nws'];
+}
+
+export async function getWeatherStatus(context: Context, caller: Caller): Promise<WeatherStatus> {
+  const { db, clock } = context;
+  const { publicAlertsEnabled } = getOnlyRow(
+    await db.select().from(organizations).where(eq(organizations.id, caller.orgId)),
+  );
+  const now = clock.now();
+  const sources = publicAlertsEnabled ? listPolledSources(context) : undefined;
+  return { checkedAt: now.toISOString(), feeds: await getFeedStatuses(db, now, sources) };
+}
