@@ -70,7 +70,9 @@ export const alerts = pgTable(
     ),
     check('alerts_sent_at_matches_status', sql`(status = 'sent') = (sent_at is not null)`),
     uniqueIndex().on(table.sourceEventId, table.siteId),
-    index().on(table.editedSourceEventId).where(sql`edited_source_event_id is not null`),
+    index()
+      .on(table.editedSourceEventId)
+      .where(sql`edited_source_event_id is not null`),
     uniqueIndex('alerts_one_draft_per_hazard')
       .on(table.siteId, table.hazardKey)
       .where(sql`status in ('pending', 'held')`),

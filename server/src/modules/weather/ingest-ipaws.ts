@@ -61,7 +61,10 @@ async function markSuperseded(executor: Executor, updates: FeedMessage[]): Promi
       and(
         eq(sourceEvents.source, 'ipaws'),
         isNull(sourceEvents.isListed),
-        isAnyOf(sourceEvents.id, updates.flatMap(update => update.referencedIds)),
+        isAnyOf(
+          sourceEvents.id,
+          updates.flatMap(update => update.referencedIds),
+        ),
       ),
     )
     .returning({ id: sourceEvents.id });

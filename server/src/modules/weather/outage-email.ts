@@ -61,7 +61,11 @@ export async function notifyOutageIfDue(
           source === 'ipaws' ? eq(organizations.publicAlertsEnabled, true) : undefined,
         ),
       );
-    await enqueueJobs(transaction, sendOutageEmailJob, leads.map(lead => ({ ...lead, source })));
+    await enqueueJobs(
+      transaction,
+      sendOutageEmailJob,
+      leads.map(lead => ({ ...lead, source })),
+    );
   });
 }
 

@@ -1,6 +1,15 @@
 import { severitySchema, weatherSourceSchema } from '@frostcall/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { MultiPolygon, Polygon } from 'geojson';
 import { createTimestampColumn, toEnumConfig } from '../../infrastructure/db/columns';
 import { sites } from '../sites/schema';
@@ -14,7 +23,9 @@ export const sourceEvents = pgTable(
     source: text(toEnumConfig(weatherSourceSchema)).notNull(),
     hazardKey: text().notNull(),
     /** `issue` announces or updates the hazard. The others are notices that end it in their area. */
-    action: text({ enum: ['issue', 'cancel', 'upgrade', 'expire'] }).notNull().default('issue'),
+    action: text({ enum: ['issue', 'cancel', 'upgrade', 'expire'] })
+      .notNull()
+      .default('issue'),
     event: text().notNull(),
     severity: text(toEnumConfig(severitySchema)).notNull(),
     senderName: text(),
@@ -39,14 +50,18 @@ export const sourceEvents = pgTable(
   table => [
     index().on(table.hazardKey),
     index().on(table.endsAt),
-    index('source_events_listed').on(table.id).where(sql`is_listed`),
+    index('source_events_listed')
+      .on(table.id)
+      .where(sql`is_listed`),
   ],
 );
 export type SourceEvent = typeof sourceEvents.$inferSelect;
 
 /** Each site's latest `?point=` query. It applies only while the site is at `lat`, `lon`. */
 export const pointQueries = pgTable('point_queries', {
-  siteId: uuid().primaryKey().references(() => sites.id, { onDelete: 'cascade' }),
+  siteId: uuid()
+    .primaryKey()
+    .references(() => sites.id, { onDelete: 'cascade' }),
   lat: doublePrecision().notNull(),
   lon: doublePrecision().notNull(),
   sourceEventIds: text().array().notNull(),

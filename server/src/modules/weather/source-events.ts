@@ -21,7 +21,12 @@ async function linkHazards(executor: Executor, messages: FeedMessage[]): Promise
   const referencedRows = await executor
     .select({ id: sourceEvents.id, hazardKey: sourceEvents.hazardKey, source: sourceEvents.source })
     .from(sourceEvents)
-    .where(isAnyOf(sourceEvents.id, messages.flatMap(message => message.referencedIds)));
+    .where(
+      isAnyOf(
+        sourceEvents.id,
+        messages.flatMap(message => message.referencedIds),
+      ),
+    );
   const hazardKeys = new Map(referencedRows.map(row => [`${row.source}:${row.id}`, row.hazardKey]));
 
   return messages

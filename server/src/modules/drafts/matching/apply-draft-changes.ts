@@ -39,7 +39,15 @@ async function updateDrafts(
   values: PgUpdateSetSource<typeof alerts>,
 ): Promise<void> {
   if (drafts.length === 0) return;
-  await transaction.update(alerts).set(values).where(isAnyOf(alerts.id, drafts.map(draft => draft.id)));
+  await transaction
+    .update(alerts)
+    .set(values)
+    .where(
+      isAnyOf(
+        alerts.id,
+        drafts.map(draft => draft.id),
+      ),
+    );
 }
 
 /** The caller holds the row lock of each of `drafts`. */
@@ -48,7 +56,10 @@ export async function expireDrafts(
   drafts: DraftReference[],
   now: Date,
 ): Promise<void> {
-  await updateDrafts(transaction, drafts, { status: 'expired', version: sql`${alerts.version} + 1` });
+  await updateDrafts(transaction, drafts, {
+    status: 'expired',
+    version: sql`${alerts.version} + 1`,
+  });
   await recordChanges(transaction, drafts, 'expired', now);
 }
 
@@ -98,7 +109,10 @@ async function createDrafts(
   now: Date,
 ): Promise<DraftReference[]> {
   if (changes.length === 0) return [];
-  const getDeliveryTypes = await loadDeliveryTypes(transaction, changes.map(({ site }) => site.id));
+  const getDeliveryTypes = await loadDeliveryTypes(
+    transaction,
+    changes.map(({ site }) => site.id),
+  );
   const drafts = await transaction
     .insert(alerts)
     .values(
@@ -127,7 +141,11 @@ export async function applyDraftChanges(
 
   // Expiry comes first, because a hazard can have only one open draft per site.
   await expireDrafts(transaction, listDrafts('expire'), now);
-  await refreshDrafts(transaction, changes.filter(change => change.type === 'refresh'), now);
+  await refreshDrafts(
+    transaction,
+    changes.filter(change => change.type === 'refresh'),
+    now,
+  );
   await updateDrafts(transaction, listDrafts('unlist'), { unlistedAt: now });
   await updateDrafts(transaction, listDrafts('relist'), { unlistedAt: null });
   const creations = changes.filter(change => change.type === 'create');

@@ -56,7 +56,9 @@ export function buildWarningValues(
   const lastSent = decidedAlerts.find(isSent);
   // After an all-clear, the hazard is news again.
   const [baseline, ...earlierEvents] =
-    decidedAlerts[0]?.alert.kind === 'all_clear' ? [] : decidedAlerts.map(entry => entry.sourceEvent);
+    decidedAlerts[0]?.alert.kind === 'all_clear'
+      ? []
+      : decidedAlerts.map(entry => entry.sourceEvent);
   const priorEvent = baseline?.event ?? replacedHazardEvent;
   const sentEvent = lastSent?.alert.kind === 'all_clear' ? undefined : lastSent?.sourceEvent.event;
 

@@ -14,7 +14,10 @@ export async function expireEndedDrafts({ db, clock, realtime }: Context): Promi
   const now = clock.now();
   const hasEnded = or(
     and(ne(alerts.kind, 'all_clear'), lte(sourceEvents.endsAt, now)),
-    and(eq(alerts.kind, 'all_clear'), lte(alerts.createdAt, subHours(now, ALL_CLEAR_LIFETIME_HOURS))),
+    and(
+      eq(alerts.kind, 'all_clear'),
+      lte(alerts.createdAt, subHours(now, ALL_CLEAR_LIFETIME_HOURS)),
+    ),
   );
 
   let expiredCount: number;

@@ -113,7 +113,10 @@ export function listCandidateEvents(
         or(
           sql`${sourceEvents.zoneCodes} && ${sql.param(zoneCodes)}`,
           isNotNull(sourceEvents.areaPolygon),
-          isAnyOf(sourceEvents.id, siteAreas.flatMap(site => site.pointEventIds ?? [])),
+          isAnyOf(
+            sourceEvents.id,
+            siteAreas.flatMap(site => site.pointEventIds ?? []),
+          ),
         ),
       ),
     );

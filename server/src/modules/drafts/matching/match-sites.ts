@@ -58,5 +58,8 @@ export async function matchSourceEvents(context: Context, sourceEventIds: string
     await db.select().from(sourceEvents).where(isAnyOf(sourceEvents.id, sourceEventIds)),
   );
   const coveredSites = (await listSiteAreas(db)).filter(site => findMatches(site).length > 0);
-  await matchSites(context, coveredSites.map(site => site.id));
+  await matchSites(
+    context,
+    coveredSites.map(site => site.id),
+  );
 }

@@ -1,4 +1,5 @@
 import { findEventType, getCurrentEventName } from '@frostcall/contract';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { SourceEvent } from '../../weather/schema';
 import type { AreaMatch } from './area-index';
 
@@ -15,6 +16,8 @@ export interface SiteHazard {
 
 /** These run beside a storm's own watch or warning, and never replace it. */
 const CONCURRENT_EVENTS = ['Snow Squall Warning', 'Freezing Fog Advisory'];
+/** A notice and the event that takes over are issued together, give or take this margin. */
+const SAME_PRODUCT_MINUTES = 5;
 
 /**
  * Sorts newest first. The segments of one NWS product share a time, and there the segment that
@@ -79,7 +82,7 @@ export function isWatch(event: string): boolean {
 /**
  * No field links a watch to the warning that replaces it, and the UPG notice is listed for minutes
  * or not at all. So `successor` replaces `hazard` when it is a related event for the same period
- * that began after the hazard's last reissue.
+ * that began with the hazard's notice or after its last reissue.
  */
 export function isReplacedBy(hazard: SiteHazard, successor: SiteHazard): boolean {
   const lastMessage = hazard.issues[0] ?? hazard.current.sourceEvent;
@@ -94,8 +97,10 @@ export function isReplacedBy(hazard: SiteHazard, successor: SiteHazard): boolean
     successorFirst.startsAt < lastMessage.endsAt && lastMessage.startsAt < successorLast.endsAt;
   if (!isRelated || !isSamePeriod) return false;
 
-  const hasNotice = hazard.current.sourceEvent.action !== 'issue';
-  if (hasNotice) return successorFirst.issuedAt >= lastMessage.issuedAt;
-  const isReplaceable = isWatch(lastMessage.event) || !hazard.isListed;
-  return isReplaceable && successorFirst.issuedAt > lastMessage.issuedAt;
+  const { action, issuedAt: noticeTime } = hazard.current.sourceEvent;
+  const isLater = successorFirst.issuedAt > lastMessage.issuedAt;
+  if (action === 'issue') return isLater && (isWatch(lastMessage.event) || !hazard.isListed);
+  const isIssuedWithNotice =
+    successorFirst.issuedAt >= subMinutes(noticeTime, SAME_PRODUCT_MINUTES);
+  return isIssuedWithNotice || (isLater && (isWatch(lastMessage.event) || action === 'upgrade'));
 }

@@ -41,7 +41,8 @@ export function listUpdateReasons(
     later_end: differenceInMinutes(next.endsAt, baseline.endsAt) > 0,
     // Once the weather has begun, each reissue gives its own time as the onset.
     earlier_onset:
-      baseline.startsAt > next.issuedAt && differenceInMinutes(baseline.startsAt, next.startsAt) > 0,
+      baseline.startsAt > next.issuedAt &&
+      differenceInMinutes(baseline.startsAt, next.startsAt) > 0,
     more_snow: snowIncrease >= MIN_SNOW_INCREASE_INCHES,
     ice: mentionsIce(next) && ![baseline, ...earlierEvents].some(mentionsIce),
   };

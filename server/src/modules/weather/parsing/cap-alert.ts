@@ -50,8 +50,10 @@ const alertSchema = z.object({
 });
 
 /** A Cancel can have no `info`. The messages that it references supply its event and area. */
-export interface CapCancellation
-  extends Pick<FeedMessage, 'id' | 'referencedIds' | 'issuedAt' | 'description'> {
+export interface CapCancellation extends Pick<
+  FeedMessage,
+  'id' | 'referencedIds' | 'issuedAt' | 'description'
+> {
   action: 'cancel';
 }
 export type CapMessage = (FeedMessage & { action: 'issue' }) | CapCancellation;
