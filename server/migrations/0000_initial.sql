@@ -200,10 +200,28 @@ CREATE TABLE "weather_rules" (
 	CONSTRAINT "weather_rules_siteId_unique" UNIQUE("site_id")
 );
 --> statement-breakpoint
+CREATE TABLE "feed_states" (
+	"source" text PRIMARY KEY NOT NULL,
+	"first_attempt_at" timestamp (3) with time zone NOT NULL,
+	"last_success_at" timestamp (3) with time zone,
+	"consecutive_failure_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	"outage_notified_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "point_queries" (
+	"site_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"source_event_ids" text[] NOT NULL,
+	"attempted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "source_events" (
 	"id" text PRIMARY KEY NOT NULL,
 	"source" text NOT NULL,
 	"hazard_key" text NOT NULL,
+	"action" text DEFAULT 'issue' NOT NULL,
 	"event" text NOT NULL,
 	"severity" text NOT NULL,
 	"sender_name" text,
@@ -216,7 +234,8 @@ CREATE TABLE "source_events" (
 	"effective" timestamp (3) with time zone NOT NULL,
 	"expires" timestamp (3) with time zone NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
-	"ends_at" timestamp (3) with time zone NOT NULL
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"is_listed" boolean
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -247,7 +266,9 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organizations_id_fk
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weather_rules" ADD CONSTRAINT "weather_rules_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_queries" ADD CONSTRAINT "point_queries_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_source_event_id_site_id_index" ON "alerts" USING btree ("source_event_id","site_id");--> statement-breakpoint
+CREATE INDEX "alerts_edited_source_event_id_index" ON "alerts" USING btree ("edited_source_event_id") WHERE edited_source_event_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_draft_per_hazard" ON "alerts" USING btree ("site_id","hazard_key") WHERE status in ('pending', 'held');--> statement-breakpoint
 CREATE INDEX "alerts_hazard_key_site_id_index" ON "alerts" USING btree ("hazard_key","site_id");--> statement-breakpoint
 CREATE INDEX "alerts_site_feed" ON "alerts" USING btree ("site_id","sent_at","id") WHERE status = 'sent';--> statement-breakpoint
@@ -272,4 +293,5 @@ CREATE INDEX "memberships_site_ids_index" ON "memberships" USING gin ("site_ids"
 CREATE INDEX "sites_org_id_index" ON "sites" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sites_zone_codes_index" ON "sites" USING gin ("zone_codes");--> statement-breakpoint
 CREATE INDEX "source_events_hazard_key_index" ON "source_events" USING btree ("hazard_key");--> statement-breakpoint
-CREATE INDEX "source_events_ends_at_index" ON "source_events" USING btree ("ends_at");
+CREATE INDEX "source_events_ends_at_index" ON "source_events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "source_events_listed" ON "source_events" USING btree ("id") WHERE is_listed;
