@@ -74,4 +74,18 @@ export const accountRoutes = {
     body: accountUpdateSchema,
     response: accountSchema,
   },
+  listSolelyLedSites: {
+    method: 'GET',
+    path: '/account/solely-led-sites',
+    access: 'member',
+    summary: 'List the sites that have no active lead other than the caller',
+    response: solelyLedSitesSchema,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/account',
+    access: 'member',
+    summary: "Delete the caller's user and personal data",
+    body: z.object({ confirmation: z.literal(DELETE_CONFIRMATION) }),
+  },
 } satisfies RouteTable;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { accountSchema } from './account';
-import { emailSchema } from './fields';
+import { emailSchema, nameSchema } from './fields';
 import { LIMITS } from './limits';
+import { roleSchema } from './memberships';
 import type { RouteTable } from './route';
 
 export const INVITE_LIFETIME_DAYS = 14;
@@ -24,7 +25,37 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const authErrorStatuses = { invalid_credentials: 401, not_set_up: 403 } as const;
+export const newPasswordSchema = z
+  .string()
+  .min(LIMITS.passwordMinLength)
+  .max(LIMITS.passwordMaxLength);
+
+export const inviteSchema = z.object({
+  email: z.string(),
+  role: roleSchema,
+  organizationName: z.string(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const inviteAcceptanceSchema = z.object({
+  token: tokenSchema,
+  displayName: nameSchema,
+  password: newPasswordSchema,
+});
+export type InviteAcceptance = z.infer<typeof inviteAcceptanceSchema>;
+
+export const passwordResetSchema = z.object({ token: tokenSchema, password: newPasswordSchema });
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const authErrorStatuses = {
+  invalid_credentials: 401,
+  not_set_up: 403,
+  invite_invalid: 404,
+  invite_expired: 410,
+  invite_used: 410,
+  other_membership_active: 409,
+  reset_link_invalid: 410,
+} as const;
 
 export const authRoutes = {
   logIn: {
@@ -46,7 +77,46 @@ export const authRoutes = {
   logOut: {
     method: 'POST',
     path: '/auth/logout',
+    access: 'public',
+    summary: 'Revoke the session of a refresh token',
+    body: z.object({ refreshToken: tokenSchema }),
+  },
+  verifyPassword: {
+    method: 'POST',
+    path: '/auth/verify-password',
     access: 'member',
-    summary: "Revoke the caller's session",
+    summary: "Check the caller's password, for the lock screen",
+    body: credentialsSchema.pick({ password: true }),
+  },
+  getInvite: {
+    method: 'GET',
+    path: '/auth/invites/:token',
+    access: 'public',
+    summary: 'Get the invite of a link that can still be accepted',
+    params: z.object({ token: z.string() }),
+    response: inviteSchema,
+  },
+  acceptInvite: {
+    method: 'POST',
+    path: '/auth/accept-invite',
+    access: 'public',
+    summary: 'Activate an invited membership and start a session',
+    body: inviteAcceptanceSchema,
+    response: loginResultSchema,
+  },
+  requestPasswordReset: {
+    method: 'POST',
+    path: '/auth/forgot-password',
+    access: 'public',
+    summary: 'Email a password reset link, if the address belongs to a member',
+    body: credentialsSchema.pick({ email: true }),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset-password',
+    access: 'public',
+    summary: 'Set a new password, revoke every session of the user and start a new one',
+    body: passwordResetSchema,
+    response: loginResultSchema,
   },
 } satisfies RouteTable;

@@ -1,11 +1,11 @@
-import { ApiError, type SessionTokens } from '@frostcall/contract';
+import { ApiError, type LoginResult, type SessionTokens } from '@frostcall/contract';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
+import { getAccount } from '../account/get-account';
 import { memberships } from '../memberships/schema';
 import { organizations } from '../organizations/schema';
-import type { Caller } from './caller';
 import { sessions } from './schema';
 import { deriveToken, generateToken, hashToken } from './tokens';
 
@@ -49,6 +49,21 @@ export async function createSession(
   return tokens;
 }
 
+export async function createLoginResult(
+  context: SessionContext,
+  membershipId: string,
+): Promise<LoginResult> {
+  const tokens = await createSession(context, membershipId);
+  return { ...tokens, ...(await getAccount(context.db, membershipId)) };
+}
+
+function hasRefreshTokenHash(tokenHash: string): SQL | undefined {
+  return or(
+    eq(sessions.refreshTokenHash, tokenHash),
+    eq(sessions.previousRefreshTokenHash, tokenHash),
+  );
+}
+
 export async function refreshSession(
   { config, db, clock }: SessionContext,
   refreshToken: string,
@@ -67,10 +82,7 @@ export async function refreshSession(
     .innerJoin(organizations, eq(organizations.id, memberships.orgId))
     .where(
       and(
-        or(
-          eq(sessions.refreshTokenHash, tokenHash),
-          eq(sessions.previousRefreshTokenHash, tokenHash),
-        ),
+        hasRefreshTokenHash(tokenHash),
         gt(sessions.refreshedAt, subDays(now, REFRESH_TOKEN_LIFETIME_DAYS)),
         eq(memberships.id, sessions.membershipId),
         hasAccess,
@@ -82,9 +94,19 @@ export async function refreshSession(
   return tokens;
 }
 
-export async function revokeSession({ db, realtime }: Context, caller: Caller): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, caller.sessionId));
-  realtime.disconnectUsers([caller.userId]);
+/** Does nothing for an unknown token, so a sign-out can be repeated. */
+export async function revokeSession(
+  { config, db, realtime }: Context,
+  refreshToken: string,
+): Promise<void> {
+  const [session] = await db
+    .select({ id: sessions.id, userId: memberships.userId })
+    .from(sessions)
+    .innerJoin(memberships, eq(memberships.id, sessions.membershipId))
+    .where(hasRefreshTokenHash(hashToken(config.SESSION_SECRET, refreshToken)));
+  if (!session?.userId) return;
+  await db.delete(sessions).where(eq(sessions.id, session.id));
+  realtime.disconnectUsers([session.userId]);
 }
 
 /** After the transaction commits, the caller must disconnect the members' sockets. */

@@ -8,3 +8,4 @@ export const organizations = pgTable('organizations', {
   publicAlertsEnabled: boolean().notNull().default(false),
   createdAt: createTimestampColumn().notNull().defaultNow(),
 });
+export type OrganizationRow = typeof organizations.$inferSelect;
