@@ -25,6 +25,9 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+export const emailFormSchema = credentialsSchema.pick({ email: true });
+export const passwordFormSchema = credentialsSchema.pick({ password: true });
+
 export const newPasswordSchema = z
   .string()
   .min(LIMITS.passwordMinLength)
@@ -86,7 +89,7 @@ export const authRoutes = {
     path: '/auth/verify-password',
     access: 'member',
     summary: "Check the caller's password, for the lock screen",
-    body: credentialsSchema.pick({ password: true }),
+    body: passwordFormSchema,
   },
   getInvite: {
     method: 'GET',
@@ -109,7 +112,7 @@ export const authRoutes = {
     path: '/auth/forgot-password',
     access: 'public',
     summary: 'Email a password reset link, if the address belongs to a member',
-    body: credentialsSchema.pick({ email: true }),
+    body: emailFormSchema,
   },
   resetPassword: {
     method: 'POST',

@@ -10,6 +10,8 @@ export function createAccountStub(records: SharedRecords): StubModule<typeof acc
         Object.assign(records.account.user, body);
         return records.account;
       },
+      listSolelyLedSites: () => ({ sites: [] }),
+      deleteAccount: () => undefined,
     },
   };
 }

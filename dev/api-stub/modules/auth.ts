@@ -1,4 +1,4 @@
-import type { authRoutes } from '@frostcall/contract';
+import type { authRoutes, LoginResult } from '@frostcall/contract';
 import type { SharedRecords, StubModule } from '../stub-module';
 
 export const STUB_TOKENS = {
@@ -7,12 +7,22 @@ export const STUB_TOKENS = {
 };
 
 export function createAuthStub(records: SharedRecords): StubModule<typeof authRoutes> {
+  const getLoginResult = (): LoginResult => ({ ...records.account, ...STUB_TOKENS });
   return {
     records: {},
     handlers: {
-      logIn: () => ({ ...records.account, ...STUB_TOKENS }),
+      logIn: getLoginResult,
       refreshSession: () => STUB_TOKENS,
       logOut: () => undefined,
+      verifyPassword: () => undefined,
+      getInvite: () => ({
+        email: records.account.user.email,
+        role: records.account.membership.role,
+        organizationName: records.account.organization.name,
+      }),
+      acceptInvite: getLoginResult,
+      requestPasswordReset: () => undefined,
+      resetPassword: getLoginResult,
     },
   };
 }

@@ -1,4 +1,10 @@
-import { buildRequest, routes, type Account, type AccountUpdate } from '@frostcall/contract';
+import {
+  buildRequest,
+  routes,
+  type Account,
+  type AccountUpdate,
+  type SolelyLedSites,
+} from '@frostcall/contract';
 import { api } from './api';
 
 export const accountApi = api.injectEndpoints({
@@ -11,7 +17,13 @@ export const accountApi = api.injectEndpoints({
       query: body => buildRequest(routes.updateAccount, { body }),
       invalidatesTags: ['Account'],
     }),
+    listSolelyLedSites: build.query<SolelyLedSites, void>({
+      query: () => buildRequest(routes.listSolelyLedSites, {}),
+      providesTags: ['Person', 'Site'],
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 
-export const { useGetAccountQuery, useUpdateAccountMutation } = accountApi;
+export const { useGetAccountQuery, useUpdateAccountMutation, useListSolelyLedSitesQuery } =
+  accountApi;

@@ -3,6 +3,7 @@ import {
   routes,
   sessionTokensSchema,
   type HttpRequestConfig,
+  type SessionTokens,
 } from '@frostcall/contract';
 import axios from 'axios';
 import { toRequestError } from './request-error';
@@ -18,6 +19,8 @@ export interface ApiRequest extends HttpRequestConfig {
 export interface ApiClient {
   /** Sends a request with the session token, and refreshes the token once when it has expired. */
   sendRequest<Result>(request: ApiRequest): Promise<Result>;
+  /** Sends a request to a public route, without reading the keychain. */
+  sendPublicRequest<Result>(request: ApiRequest): Promise<Result>;
   /** Concurrent callers share one refresh. Only a 401 ends the session. */
   refreshSession(): Promise<void>;
 }
@@ -34,18 +37,28 @@ export function createApiClient({
   onUnauthorized,
 }: ApiClientOptions): ApiClient {
   const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
-  let pendingRefresh: Promise<void> | null = null;
+  const pendingRefreshes = new Map<SessionTokens, Promise<void>>();
 
-  async function exchangeRefreshToken(): Promise<void> {
-    const tokens = tokenStore.getTokens();
-    if (!tokens) return;
+  async function sendPublicRequest<Result>(request: ApiRequest): Promise<Result> {
+    return (await http.request<Result>(request)).data;
+  }
+
+  /** Repeats a keychain read that failed at launch. */
+  async function retryTokenLoad(): Promise<void> {
+    const generation = tokenStore.getGeneration();
+    await tokenStore.loadTokens();
+    if (!tokenStore.getTokens() && tokenStore.getGeneration() === generation) onUnauthorized();
+  }
+
+  async function exchangeRefreshToken(tokens: SessionTokens): Promise<void> {
+    const { refreshToken } = tokens;
     try {
-      const { data } = await http.request<unknown>(
-        buildRequest(routes.refreshSession, { body: { refreshToken: tokens.refreshToken } }),
+      const data = await sendPublicRequest(
+        buildRequest(routes.refreshSession, { body: { refreshToken } }),
       );
       // The user may have signed out while the request was in flight.
       if (tokenStore.getTokens() === tokens)
-        await tokenStore.saveTokens(sessionTokensSchema.parse(data));
+        await tokenStore.rotateTokens(sessionTokensSchema.parse(data));
     } catch (error) {
       if (toRequestError(error).code === 'unauthorized' && tokenStore.getTokens() === tokens)
         onUnauthorized();
@@ -53,30 +66,39 @@ export function createApiClient({
     }
   }
 
-  function refreshSession(): Promise<void> {
-    pendingRefresh ??= exchangeRefreshToken().finally(() => (pendingRefresh = null));
-    return pendingRefresh;
-  }
-
-  async function sendOnce<Result>(request: ApiRequest): Promise<Result> {
-    const sessionToken = tokenStore.getTokens()?.sessionToken;
-    const headers = {
-      ...request.headers,
-      ...(sessionToken && { Authorization: `Bearer ${sessionToken}` }),
-    };
-    return (await http.request<Result>({ ...request, headers })).data;
+  async function refreshSession(): Promise<void> {
+    if (tokenStore.isLoadPending()) return retryTokenLoad();
+    const tokens = tokenStore.getTokens();
+    if (!tokens) return;
+    const refresh =
+      pendingRefreshes.get(tokens) ??
+      exchangeRefreshToken(tokens).finally(() => pendingRefreshes.delete(tokens));
+    pendingRefreshes.set(tokens, refresh);
+    return refresh;
   }
 
   async function sendRequest<Result>(request: ApiRequest): Promise<Result> {
+    const generation = tokenStore.getGeneration();
+
+    /** Never sends with the tokens of a session other than the one that made the request. */
+    function sendWithToken(): Promise<Result> {
+      const tokens = tokenStore.getTokens();
+      if (!tokens || tokenStore.getGeneration() !== generation)
+        throw new Error(`The session of ${request.method} ${request.url} has ended`);
+      const headers = { ...request.headers, Authorization: `Bearer ${tokens.sessionToken}` };
+      return sendPublicRequest({ ...request, headers });
+    }
+
+    if (tokenStore.isLoadPending()) await retryTokenLoad();
     const sentTokens = tokenStore.getTokens();
     try {
-      return await sendOnce(request);
+      return await sendWithToken();
     } catch (error) {
-      if (!sentTokens || toRequestError(error).code !== 'unauthorized') throw error;
+      if (toRequestError(error).code !== 'unauthorized') throw error;
       if (tokenStore.getTokens() === sentTokens) await refreshSession();
-      return sendOnce(request);
+      return sendWithToken();
     }
   }
 
-  return { sendRequest, refreshSession };
+  return { sendRequest, sendPublicRequest, refreshSession };
 }

@@ -1,20 +1,35 @@
-import type { Credentials, LoginResult } from '@frostcall/contract';
+import type {
+  Credentials,
+  InviteAcceptance,
+  LoginResult,
+  PasswordReset,
+} from '@frostcall/contract';
 import { api } from '../api/api';
-import { requestLogIn, requestLogOut } from '../api/auth';
-import type { AppThunk } from './create-store';
 import {
+  requestAccountDeletion,
+  requestInviteAcceptance,
+  requestLogIn,
+  requestLogOut,
+  requestPasswordReset,
+} from '../api/auth';
+import type { AppThunk } from './create-store';
+import { userItemsRemoved } from './outbox-slice';
+import {
+  biometricSettingChanged,
   selectIsSignedIn,
   sessionEnded,
   sessionStarted,
   type SessionEndReason,
 } from './session-slice';
 
+/** Signs out the current user, if any, and starts the given session. */
 export function startSession({
   sessionToken,
   refreshToken,
   ...account
 }: LoginResult): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore, flushState }) => {
+  return async (dispatch, getState, { tokenStore, flushState }) => {
+    if (selectIsSignedIn(getState())) await dispatch(signOut());
     await tokenStore.saveTokens({ sessionToken, refreshToken });
     dispatch(api.util.resetApiState());
     dispatch(sessionStarted(account));
@@ -26,7 +41,8 @@ export function startSession({
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStore, flushState }) => {
     dispatch(sessionEnded(reason));
-    await tokenStore.clearTokens();
+    // Tokens that stay in the keychain are never read without a persisted account.
+    await tokenStore.clearTokens().catch(() => undefined);
     dispatch(api.util.resetApiState());
     await flushState();
   };
@@ -36,7 +52,12 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
     // The iOS keychain outlives an uninstall, so its tokens count only with a persisted account.
     if (!selectIsSignedIn(getState())) return;
-    await tokenStore.loadTokens();
+    try {
+      await tokenStore.loadTokens();
+    } catch {
+      // The keychain is unreadable until the phone's first unlock. Each request reads it again.
+      return;
+    }
     if (!tokenStore.getTokens()) await dispatch(endSession('revoked'));
   };
 }
@@ -47,10 +68,32 @@ export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
   };
 }
 
-export function signOut(): AppThunk<Promise<void>> {
+export function acceptInvite(acceptance: InviteAcceptance): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient }) => {
-    // Signing out works offline too: the tokens are deleted, and the session expires on the server.
-    await requestLogOut(apiClient).catch(() => undefined);
-    await dispatch(endSession('signed_out'));
+    await dispatch(startSession(await requestInviteAcceptance(apiClient, acceptance)));
+  };
+}
+
+export function resetPassword(reset: PasswordReset): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    await dispatch(startSession(await requestPasswordReset(apiClient, reset)));
+  };
+}
+
+/** Takes effect without waiting for the server. Offline, the session is left to expire there. */
+export function signOut(reason: SessionEndReason = 'signed_out'): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient, tokenStore }) => {
+    const tokens = tokenStore.getTokens();
+    if (tokens) requestLogOut(apiClient, tokens.refreshToken).catch(() => undefined);
+    await dispatch(endSession(reason));
+  };
+}
+
+export function deleteAccount(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    await requestAccountDeletion(apiClient);
+    dispatch(userItemsRemoved(userId));
+    dispatch(biometricSettingChanged({ userId, isEnabled: false }));
+    await dispatch(endSession('account_deleted'));
   };
 }

@@ -43,7 +43,7 @@ export async function replaceInvites(
 export async function issueInvites(
   transaction: Executor,
   membershipIds: string[],
-  invitedAt: Date = new Date(),
+  invitedAt: Date,
 ): Promise<void> {
   const inviteIds = await replaceInvites(transaction, membershipIds, invitedAt);
   await enqueueJobs(

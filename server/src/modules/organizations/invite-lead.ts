@@ -14,14 +14,17 @@ export interface LeadInvitation {
   inviteId: string | null;
 }
 
-interface LeadValues {
+export interface LeadValues {
   orgId: string;
   email: string;
   /** Defaults to every site of the organization. */
   siteIds?: string[];
 }
 
-async function resolveSiteIds(executor: Executor, { orgId, siteIds }: LeadValues): Promise<string[]> {
+async function resolveSiteIds(
+  executor: Executor,
+  { orgId, siteIds }: LeadValues,
+): Promise<string[]> {
   const rows = await executor
     .select({ id: sites.id })
     .from(sites)

@@ -76,11 +76,14 @@ export async function listOrganizations(db: Database): Promise<OrganizationSumma
   }));
 }
 
+export type OrganizationChanges =
+  { subscriptionActive: boolean } | { publicAlertsEnabled: boolean };
+
 /** Switching a subscription off also signs every member out. */
 export function updateOrganization(
   db: Database,
   orgId: string,
-  changes: { subscriptionActive: boolean } | { publicAlertsEnabled: boolean },
+  changes: OrganizationChanges,
 ): Promise<OrganizationRow> {
   return db.transaction(async transaction => {
     const organization = { ...(await getOrganization(transaction, orgId)), ...changes };
