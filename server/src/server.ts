@@ -59,9 +59,8 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   });
 
   async function close(): Promise<void> {
-    await workers.stop();
-    realtime.disconnectAll();
-    await app.close();
+    // The HTTP server waits for its WebSockets, and running jobs still emit to them.
+    await Promise.all([app.close(), workers.stop().then(() => realtime.disconnectAll())]);
     await realtime.close();
     mailer.close();
     await db.$client.end();

@@ -3,7 +3,13 @@ import type { KeyValueStorage } from '../device/device-services';
 
 export const secureStorage: KeyValueStorage = {
   async getItem(key) {
-    const credentials = await Keychain.getGenericPassword({ service: key });
+    const credentials = await Keychain.getGenericPassword({ service: key }).catch(
+      (error: Error & { code?: string }) => {
+        // Android lost the key that encrypts the value, so the value can never be read again.
+        if (error.code === 'E_CRYPTO_FAILED') return null;
+        throw error;
+      },
+    );
     return credentials ? credentials.password : null;
   },
   async setItem(key, value) {

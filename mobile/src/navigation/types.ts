@@ -23,7 +23,7 @@ export type RootStackParamList = {
   ReportIssue: undefined;
 
   DraftReview: { draftId: string };
-  NewMessage: undefined;
+  NewMessage: { siteId: string; title: string; body: string } | undefined;
   CheckInDashboard: { alertId: string };
   AlertRecord: { alertId: string };
   Sites: undefined;
