@@ -59,16 +59,19 @@ export interface EnvironmentOptions {
 
 export interface Environment extends RunningServer, Omit<Fakes, 'close'> {
   pushes: RecordedPush[];
+  /** The server's environment variables. */
+  variables: Record<string, string>;
 }
 
 /** Starts the real server with a fake for each external system. */
 export async function startEnvironment(options: EnvironmentOptions): Promise<Environment> {
   const fakes = await startFakes();
   const pushes: RecordedPush[] = [];
-  const config = parseConfig({
+  const variables = {
     ...getServerVariables(options.databaseUrl, fakes),
     ...options.variables,
-  });
+  };
+  const config = parseConfig(variables);
   const server = await startServer({
     config,
     clock: options.clock ?? systemClock,
@@ -82,6 +85,7 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Env
     ...fakes,
     ...server,
     pushes,
+    variables,
     async close() {
       await server.close();
       await fakes.close();

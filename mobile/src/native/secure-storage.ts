@@ -4,9 +4,9 @@ import type { KeyValueStorage } from '../device/device-services';
 export const secureStorage: KeyValueStorage = {
   async getItem(key) {
     const credentials = await Keychain.getGenericPassword({ service: key }).catch(
-      (error: Error & { code?: string }) => {
-        // Android lost the key that encrypts the value, so the value can never be read again.
-        if (error.code === 'E_CRYPTO_FAILED') return null;
+      (error: Error & { code?: Keychain.ERROR_CODE }) => {
+        // The library documents this error as permanent, so the user has to sign in again.
+        if (error.code === Keychain.ERROR_CODE.STORAGE_ACCESS_ERROR) return null;
         throw error;
       },
     );

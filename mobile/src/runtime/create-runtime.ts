@@ -1,5 +1,4 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { AppState } from 'react-native';
 import { persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { createApiClient } from '../api/api-client';
@@ -9,6 +8,7 @@ import type { DeviceServices } from '../device/device-services';
 import type { RootStackParamList } from '../navigation/types';
 import { createStore } from '../store/create-store';
 import { endSession, restoreSession } from '../store/session-thunks';
+import { observeDeviceState } from './observe-device-state';
 import type { Runtime } from './runtime';
 
 export function createRuntime({
@@ -35,14 +35,7 @@ export function createRuntime({
   const rehydration = new Promise<void>(resolve => (onRehydrated = resolve));
   const persistor = persistStore(store, null, () => onRehydrated());
 
-  const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
-  const unsubscribeNetwork = device.network.subscribe(isOnline => {
-    if (isOnline !== store.getState().api.config.online)
-      store.dispatch(isOnline ? onOnline() : onOffline());
-  });
-  const appStateSubscription = AppState.addEventListener('change', status => {
-    store.dispatch(status === 'active' ? onFocus() : onFocusLost());
-  });
+  const stopObserving = observeDeviceState(store, device.network);
 
   return {
     apiUrl,
@@ -53,8 +46,7 @@ export function createRuntime({
     navigationRef: createNavigationContainerRef<RootStackParamList>(),
     ready: rehydration.then(() => store.dispatch(restoreSession())),
     async dispose() {
-      unsubscribeNetwork();
-      appStateSubscription.remove();
+      stopObserving();
       await persistor.flush();
       persistor.pause();
       store.dispatch(api.util.resetApiState());
