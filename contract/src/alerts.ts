@@ -40,6 +40,8 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const sentAlertSchema = alertSchema.extend({
   sentAt: timestampSchema,
+  /** The alert that this one replaced. */
+  previousAlertId: idSchema.nullable(),
   /** The sent follow-up that replaced this alert. */
   replacedByAlertId: idSchema.nullable(),
   /** The caller's check-in. */

@@ -97,6 +97,7 @@ export function buildSentAlert(values: Partial<SentAlertDetail> = {}): SentAlert
     ...buildAlert(),
     status: 'sent',
     sentAt: getRelativeTime(-4),
+    previousAlertId: null,
     replacedByAlertId: null,
     checkIn: null,
     officialText: {

@@ -1,9 +1,16 @@
 import type { healthRoutes } from '@frostcall/contract';
-import type { SharedRecords, StubModule } from '../stub-module';
+import type { StubModule } from '../stub-module';
 
-export function createHealthStub(records: SharedRecords): StubModule<typeof healthRoutes> {
+export function createHealthStub(): StubModule<typeof healthRoutes> {
   return {
     records: {},
-    handlers: {},
+    handlers: {
+      getHealth: () => ({
+        status: 'ok',
+        database: 'ok',
+        queue: { dueJobCount: 0, oldestDueJobAgeSeconds: 0 },
+        feeds: [],
+      }),
+    },
   };
 }

@@ -12,9 +12,15 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
@@ -30,6 +36,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={2}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

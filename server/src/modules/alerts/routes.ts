@@ -1,12 +1,14 @@
 import type { alertRoutes } from '@frostcall/contract';
 import type { Context } from '../../context';
 import type { ServerModule } from '../module';
-import { getAlert, listAlerts } from './sent-alerts';
+import { createAlertFeedLoader } from './list-alerts';
+import { getAlert } from './sent-alerts';
 
 export function createAlertModule(context: Context): ServerModule<typeof alertRoutes> {
+  const loadAlertFeed = createAlertFeedLoader(context.db);
   return {
     handlers: {
-      listAlerts: ({ caller, query }) => listAlerts(context, caller, query),
+      listAlerts: ({ caller, query }) => loadAlertFeed({ caller, query }),
       getAlert: ({ caller, params }) => getAlert(context, caller, params.id),
     },
   };
