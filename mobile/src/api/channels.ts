@@ -38,6 +38,16 @@ export const channelsApi = api.injectEndpoints({
         ...buildRequest(routes.testChannel, { params: { id } }),
         timeout: TEST_TIMEOUT_MS,
       }),
+      // The result replaces the cached channel at once, so the previous result never shows as new.
+      async onQueryStarted(id, { dispatch, queryFulfilled }) {
+        const channel = (await queryFulfilled.catch(() => undefined))?.data;
+        if (!channel) return;
+        dispatch(
+          channelsApi.util.updateQueryData('listChannels', channel.siteId, channels =>
+            channels.map(cachedChannel => (cachedChannel.id === id ? channel : cachedChannel)),
+          ),
+        );
+      },
       invalidatesTags: ['Channel'],
     }),
   }),

@@ -22,7 +22,7 @@ export const channelsStrings = {
     ok: 'Test OK · {{time}}',
     failed: 'Test failed · {{time}}',
     outdated: 'Not tested for {{count}} days',
-    outdatedHint: 'Links can stop working over the summer. Send a test to be sure.',
+    outdatedHint: 'Channels can stop working over the summer. Send a test to be sure.',
     teamsHint: 'Teams accepted the test. Check that it appeared in your channel.',
   },
   menu: {
@@ -33,14 +33,15 @@ export const channelsStrings = {
   delete: {
     title: 'Delete this channel?',
     message: 'Alerts will no longer go to {{name}} ({{target}}).',
+    confirm: 'Delete',
     done: 'Channel deleted',
   },
   form: {
-    typeTitle: 'Deliver to',
+    save: 'Save channel',
     typeDetail: {
       slack: 'Post in a Slack channel',
       teams: 'Post in a Teams channel',
-      email: 'Send to up to {{count}} addresses',
+      email: 'Send to up to {{maxCount}} addresses',
     },
     label: { slack: 'Webhook link', teams: 'Workflow link', email: 'Email addresses' },
     replacementLabel: 'New link',
@@ -65,7 +66,7 @@ export const channelsStrings = {
       invalid_url: 'Paste the whole link. It starts with https:// and has no spaces.',
       no_address: 'Enter at least one email address.',
       invalid_address: '"{{address}}" isn\'t an email address.',
-      too_many_addresses: 'Use {{count}} addresses or fewer, or a group address.',
+      too_many_addresses: 'Use {{maxCount}} addresses or fewer, or a group address.',
     },
   },
 } as const;

@@ -1,1 +1,21 @@
-export const notificationsStrings = {} as const;
+export const notificationsStrings = {
+  channel: {
+    help: 'Help requests',
+    urgent: 'Severe weather alerts',
+    standard: 'Other weather alerts',
+  },
+  prompt: {
+    title: "Don't miss an alert",
+    message: 'Allow notifications to hear when your safety team sends an alert.',
+    accept: 'Allow notifications',
+    decline: 'Not now',
+  },
+  setting: {
+    title: 'Notifications',
+    on: "On this phone, or by email when it can't be reached",
+    off: 'No notifications or emails. Alerts still appear in the app.',
+    enable: 'Enable notifications',
+    notAsked: "This phone hasn't allowed them yet",
+    blocked: "They're off in this phone's settings. Tap to open.",
+  },
+} as const;
