@@ -1,13 +1,16 @@
 import { z } from 'zod';
+import { auditRoutes } from './audit';
+import { checkInResponseSchema, helpRequestStatusSchema } from './check-in-status';
+import { dashboardRoutes } from './dashboard';
 import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
+import { helpRequestRoutes } from './help-requests';
 import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 
-export const checkInResponseSchema = z.enum(['got_it', 'safe', 'need_help']);
-export type CheckInResponse = z.infer<typeof checkInResponseSchema>;
-
-export const helpRequestStatusSchema = z.enum(['open', 'acknowledged', 'resolved']);
-export type HelpRequestStatus = z.infer<typeof helpRequestStatusSchema>;
+export * from './audit';
+export * from './check-in-status';
+export * from './dashboard';
+export * from './help-requests';
 
 /** A help request as the member who opened it sees it. */
 export const ownHelpRequestSchema = z.object({
@@ -42,9 +45,20 @@ export const checkInInputSchema = z.object({
 });
 export type CheckInInput = z.infer<typeof checkInInputSchema>;
 
-export const checkInErrorStatuses = {} as const;
+export const checkInErrorStatuses = { reminder_too_soon: 429 } as const;
 
 export const checkInRoutes = {
+  ...auditRoutes,
+  ...dashboardRoutes,
+  ...helpRequestRoutes,
+  getCheckIn: {
+    method: 'GET',
+    path: '/alerts/:id/checkin',
+    access: 'member',
+    summary: "Get the caller's response to an alert, or null when there is none",
+    params: idParamsSchema,
+    response: checkInSchema.nullable(),
+  },
   putCheckIn: {
     method: 'PUT',
     path: '/alerts/:id/checkin',

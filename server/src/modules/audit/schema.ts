@@ -1,5 +1,6 @@
-import { bigserial, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createTimestampColumn } from '../../infrastructure/db/columns';
+import { auditEventTypeSchema } from '@frostcall/contract';
+import { bigserial, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { createTimestampColumn, toEnumConfig } from '../../infrastructure/db/columns';
 import { alerts } from '../alerts/schema';
 
 /** Append-only, enforced by a trigger. Rows hold ids and enum values, never a name, address or note. */
@@ -10,31 +11,19 @@ export const auditEvents = pgTable(
     alertId: uuid()
       .notNull()
       .references(() => alerts.id),
-    type: text({
-      enum: [
-        'drafted',
-        'refreshed',
-        'edited',
-        'held',
-        'released',
-        'discarded',
-        'expired',
-        'approved',
-        'sent',
-        'delivered',
-        'delivery_failed',
-        'delivery_retried',
-        'reminded',
-        'responded',
-        'help_requested',
-        'help_acknowledged',
-        'help_resolved',
-      ],
-    }).notNull(),
+    type: text(toEnumConfig(auditEventTypeSchema)).notNull(),
     /** Null for the server's own actions. No foreign key, so that the row outlives the account. */
     actorUserId: uuid(),
+    /** The member whose help request the actor handled. */
+    subjectUserId: uuid(),
+    /** Identifies the tap of a `responded` event. Its unique index is what detects a repeat. */
+    requestId: uuid(),
+    /** The keys of `auditDetailsSchema` appear in the log and its export. */
     details: jsonb().$type<Record<string, string | number>>(),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.alertId, table.id)],
+  table => [
+    index().on(table.alertId, table.id),
+    uniqueIndex().on(table.alertId, table.actorUserId, table.requestId),
+  ],
 );

@@ -1,34 +1,65 @@
 import type { CheckIn, CheckInInput } from '@frostcall/contract';
-import { clamp } from 'date-fns/clamp';
-import { lte } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { getRowOrNotFound } from '../../infrastructure/db/rows';
+import { getOnlyRow } from '../../infrastructure/db/rows';
+import { toCheckIn } from '../alerts/check-in-columns';
 import { getAlert } from '../alerts/sent-alerts';
 import type { Actor } from '../auth/caller';
-import { checkIns } from './schema';
+import { applyTapToHelpRequest } from './help/apply-tap';
+import { emitHelpChange } from './help/recipients';
+import { storeTap, storeTapWithoutHelpRequest, type StoredTap, type Tap } from './store-tap';
 
+export async function getCheckIn(
+  context: Context,
+  actor: Actor,
+  alertId: string,
+): Promise<CheckIn | null> {
+  return (await getAlert(context, actor, alertId)).checkIn;
+}
+
+/** Commits a tap together with its effect on the member's help request and its notification jobs. */
+async function storeTapWithHelpRequest(context: Context, tap: Tap): Promise<StoredTap> {
+  const { storedTap, helpChange } = await context.db.transaction(async transaction => {
+    const storedTap = await storeTap(transaction, tap);
+    return {
+      storedTap,
+      helpChange:
+        storedTap.isRecorded && (await applyTapToHelpRequest(transaction, tap, storedTap)),
+    };
+  });
+  if (helpChange) emitHelpChange(context.realtime, helpChange);
+  return storedTap;
+}
+
+async function commitTap(context: Context, tap: Tap): Promise<StoredTap> {
+  if (tap.response !== 'need_help') {
+    const storedTap = await storeTapWithoutHelpRequest(context.db, tap);
+    if (storedTap.isRecorded) return storedTap;
+  }
+  return storeTapWithHelpRequest(context, tap);
+}
+
+/** Records one tap and returns the stored check-in, which a newer tap may have determined. */
 export async function recordCheckIn(
   context: Context,
-  caller: Actor,
+  actor: Actor,
   alertId: string,
   input: CheckInInput,
 ): Promise<CheckIn> {
-  const alert = await getAlert(context, caller, alertId);
-  const updatedAt = clamp<Date, { start: Date; end: Date }>(new Date(input.updatedAt), {
-    start: new Date(alert.sentAt),
-    end: context.clock.now(),
-  });
-  const values = { response: input.response, note: input.note ?? null, updatedAt };
-  await context.db
-    .insert(checkIns)
-    .values({ alertId, userId: caller.userId, ...values })
-    .onConflictDoUpdate({
-      target: [checkIns.alertId, checkIns.userId],
-      set: values,
-      setWhere: lte(checkIns.updatedAt, updatedAt),
-    });
-  context.realtime.emitToSiteLeads(alert.siteId, 'checkin:updated', { alertId });
+  const tap = { ...input, actor, alertId: alertId.toLowerCase(), receivedAt: context.clock.now() };
+  const { siteId, clampedAt, isRecorded, isWholeCheckIn } = await commitTap(context, tap);
+  if (isRecorded)
+    context.realtime.emitToSiteLeadsThrottled(siteId, 'checkin:updated', { alertId: tap.alertId });
 
-  const { checkIn } = await getAlert(context, caller, alertId);
-  return getRowOrNotFound(checkIn ? [checkIn] : [], 'Check-in');
+  if (isWholeCheckIn) {
+    const checkIn = {
+      alertId: tap.alertId,
+      userId: actor.userId,
+      response: tap.response,
+      note: tap.note || null,
+      updatedAt: clampedAt,
+    };
+    return toCheckIn({ checkIn, helpRequest: null, leadName: null });
+  }
+  const checkIn = await getCheckIn(context, actor, alertId);
+  return getOnlyRow(checkIn ? [checkIn] : []);
 }
