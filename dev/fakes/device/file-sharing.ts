@@ -1,5 +1,10 @@
-import type { FileSharing } from '@frostcall/mobile/src/device/file-sharing';
+import type { FileSharing, TextFile } from '@frostcall/mobile/src/device/file-sharing';
 
-export function createFakeFileSharing(): FileSharing {
-  return {};
+export interface FakeFileSharing extends FileSharing {
+  sharedFiles: TextFile[];
+}
+
+export function createFakeFileSharing(): FakeFileSharing {
+  const sharedFiles: TextFile[] = [];
+  return { sharedFiles, shareFile: file => Promise.resolve(void sharedFiles.push(file)) };
 }

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemindMembersMutation } from '../../api/check-ins';
+import { Button } from '../../components/common/Button';
+import { showToast } from '../../components/common/Toast';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { getErrorMessage } from '../../i18n/error-message';
+import { formatTime } from '../../i18n/format-time';
+
+const CLOCK_INTERVAL_MS = 5000;
+
+interface RemindButtonProps {
+  alertId: string;
+  noResponseCount: number;
+  nextReminderAt: string | null;
+}
+
+export function RemindButton({
+  alertId,
+  noResponseCount,
+  nextReminderAt,
+}: RemindButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const [remindMembers, { isLoading }] = useRemindMembersMutation();
+  const isWaiting = nextReminderAt !== null && new Date(nextReminderAt) > now;
+
+  async function handlePress(): Promise<void> {
+    const { data, error } = await remindMembers(alertId);
+    if (data) showToast('success', t('dashboard.remind.sent', { count: data.remindedCount }));
+    else showToast('error', getErrorMessage(error));
+  }
+
+  return (
+    <Button
+      variant="tinted"
+      icon={isWaiting ? 'clock-outline' : 'bell-ring-outline'}
+      label={
+        isWaiting
+          ? t('dashboard.remind.wait', { time: formatTime(nextReminderAt, now) })
+          : t('dashboard.remind.action', { count: noResponseCount })
+      }
+      isLoading={isLoading}
+      disabled={isWaiting || !isOnline}
+      onPress={() => void handlePress()}
+    />
+  );
+}
