@@ -35,6 +35,8 @@ export const checkInSchema = z.object({
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
 
+export const MAX_SUPERSEDED_REQUEST_IDS = 20;
+
 export const checkInInputSchema = z.object({
   /** Identifies one tap. The server ignores a repeat. */
   requestId: idSchema,
@@ -42,6 +44,8 @@ export const checkInInputSchema = z.object({
   note: createTextSchema(LIMITS.checkInNoteLength).nullish(),
   /** The device's time of the tap. */
   updatedAt: timestampSchema,
+  /** Earlier taps that the device stopped retrying. One that still arrives is only logged. */
+  supersededRequestIds: z.array(idSchema).max(MAX_SUPERSEDED_REQUEST_IDS).optional(),
 });
 export type CheckInInput = z.infer<typeof checkInInputSchema>;
 

@@ -26,8 +26,9 @@ async function storeTapWithHelpRequest(context: Context, tap: Tap): Promise<Stor
         storedTap.isRecorded && (await applyTapToHelpRequest(transaction, tap, storedTap)),
     };
   });
-  if (helpChange) emitHelpChange(context.realtime, helpChange);
-  return storedTap;
+  if (!helpChange) return storedTap;
+  emitHelpChange(context.realtime, helpChange);
+  return { ...storedTap, isWholeCheckIn: false };
 }
 
 async function commitTap(context: Context, tap: Tap): Promise<StoredTap> {

@@ -65,6 +65,8 @@ export const checkIns = pgTable(
     note: text(),
     /** The device's time of the tap, clamped between the alert's `sentAt` and the server's clock. */
     updatedAt: createTimestampColumn().notNull(),
+    /** Taps that a device replaced with a newer one before they were confirmed, newest first. */
+    supersededRequestIds: uuid().array().notNull().default([]),
     /** The member's most recent help request for the alert. */
     helpRequestId: uuid().references(() => helpRequests.id, { onDelete: 'set null' }),
   },

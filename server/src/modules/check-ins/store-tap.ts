@@ -26,6 +26,8 @@ export interface StoredTap {
 
 type StatementRow = Omit<StoredTap, 'clampedAt'> & { clampedAt: string };
 
+const MAX_STORED_SUPERSEDED_IDS = 100;
+
 const dialect = new PgDialect({ casing: 'snake_case' });
 
 /**
@@ -49,12 +51,16 @@ function buildStatement(tap: Tap, precondition: SQL): SQL {
       on conflict (alert_id, actor_user_id, request_id) do nothing
       returning id
     ), check_in as (
-      insert into check_ins (alert_id, user_id, response, note, updated_at)
-      select alert.id, ${actor.userId}, ${response}, ${note || null}, clamped_at
+      insert into check_ins (alert_id, user_id, response, note, updated_at, superseded_request_ids)
+      select alert.id, ${actor.userId}, ${response}, ${note || null}, clamped_at,
+        ${sql.param(tap.supersededRequestIds ?? [])}
       from alert, audit_event
       on conflict (alert_id, user_id) do update
-        set response = excluded.response, note = excluded.note, updated_at = excluded.updated_at
+        set response = excluded.response, note = excluded.note, updated_at = excluded.updated_at,
+          superseded_request_ids =
+            (excluded.superseded_request_ids || check_ins.superseded_request_ids)[:${MAX_STORED_SUPERSEDED_IDS}]
         where check_ins.updated_at <= excluded.updated_at
+          and ${requestId} <> all(check_ins.superseded_request_ids)
       returning help_request_id
     )
     select site_id as "siteId", to_json(clamped_at) as "clampedAt",

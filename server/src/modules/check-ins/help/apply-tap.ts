@@ -1,5 +1,5 @@
 import { max } from 'date-fns/max';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, arrayContains, eq, ne, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/db/database';
 import { getOnlyRow } from '../../../infrastructure/db/rows';
 import { enqueueJob } from '../../../infrastructure/jobs/job';
@@ -21,6 +21,15 @@ function isTapAfterRequest(tap: ClampedTap, request: HelpRequestRow): boolean {
   return deviceTimeMs >= (isClamped ? request.deviceTimeMs : request.requestedAt.getTime());
 }
 
+function isCheckInOfTap({ alertId, actor }: Tap): SQL | undefined {
+  return and(eq(checkIns.alertId, alertId), eq(checkIns.userId, actor.userId));
+}
+
+async function isTapSuperseded(transaction: Executor, tap: Tap): Promise<boolean> {
+  const isListed = arrayContains(checkIns.supersededRequestIds, [tap.requestId]);
+  return (await transaction.$count(checkIns, and(isCheckInOfTap(tap), isListed))) > 0;
+}
+
 async function insertHelpRequest(
   transaction: Executor,
   tap: ClampedTap,
@@ -40,10 +49,7 @@ async function insertHelpRequest(
       })
       .returning(),
   );
-  await transaction
-    .update(checkIns)
-    .set({ helpRequestId: request.id })
-    .where(and(eq(checkIns.alertId, alertId), eq(checkIns.userId, actor.userId)));
+  await transaction.update(checkIns).set({ helpRequestId: request.id }).where(isCheckInOfTap(tap));
   return request;
 }
 
@@ -116,6 +122,7 @@ export async function applyTapToHelpRequest(
   }
 
   if (tap.response !== 'safe' || !request || !isTapAfterRequest(tap, request)) return null;
+  if (await isTapSuperseded(transaction, tap)) return null;
   await transaction
     .update(helpRequests)
     .set({ status: 'resolved', handledBy: null, handledAt: receivedAt })
