@@ -57,6 +57,8 @@ CREATE TABLE "audit_events" (
 	"alert_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"actor_user_id" uuid,
+	"subject_user_id" uuid,
+	"request_id" uuid,
 	"details" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -111,6 +113,7 @@ CREATE TABLE "check_ins" (
 	"response" text NOT NULL,
 	"note" text,
 	"updated_at" timestamp (3) with time zone NOT NULL,
+	"superseded_request_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"help_request_id" uuid,
 	CONSTRAINT "check_ins_alert_id_user_id_pk" PRIMARY KEY("alert_id","user_id")
 );
@@ -123,7 +126,15 @@ CREATE TABLE "help_requests" (
 	"status" text DEFAULT 'open' NOT NULL,
 	"has_recipients" boolean NOT NULL,
 	"requested_at" timestamp (3) with time zone NOT NULL,
-	"handled_by" uuid
+	"device_time_ms" bigint DEFAULT 0 NOT NULL,
+	"tap_count" integer DEFAULT 1 NOT NULL,
+	"handled_by" uuid,
+	"handled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"alert_id" uuid PRIMARY KEY NOT NULL,
+	"reminded_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "deliveries" (
@@ -256,6 +267,7 @@ ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_help_request_id_help_requests_
 ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "help_requests" ADD CONSTRAINT "help_requests_handled_by_users_id_fk" FOREIGN KEY ("handled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -274,11 +286,14 @@ CREATE INDEX "alerts_hazard_key_site_id_index" ON "alerts" USING btree ("hazard_
 CREATE INDEX "alerts_site_feed" ON "alerts" USING btree ("site_id","sent_at","id") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "alerts_organization_feed" ON "alerts" USING btree ("org_id","sent_at","id") WHERE status = 'sent';--> statement-breakpoint
 CREATE INDEX "audit_events_alert_id_id_index" ON "audit_events" USING btree ("alert_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "audit_events_alert_id_actor_user_id_request_id_index" ON "audit_events" USING btree ("alert_id","actor_user_id","request_id");--> statement-breakpoint
 CREATE INDEX "password_resets_user_id_index" ON "password_resets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_membership_id_index" ON "sessions" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "channels_site_id_index" ON "channels" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "check_ins_user_id_index" ON "check_ins" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "help_requests_alert_id_user_id_index" ON "help_requests" USING btree ("alert_id","user_id");--> statement-breakpoint
+CREATE INDEX "check_ins_help_request_id_index" ON "check_ins" USING btree ("help_request_id") WHERE help_request_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "help_requests_one_unresolved_per_member" ON "help_requests" USING btree ("alert_id","user_id") WHERE status <> 'resolved';--> statement-breakpoint
+CREATE INDEX "help_requests_alert_id_index" ON "help_requests" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "help_requests_user_id_index" ON "help_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deliveries_alert_id_channel_id_index" ON "deliveries" USING btree ("alert_id","channel_id");--> statement-breakpoint
 CREATE INDEX "deliveries_channel_id_index" ON "deliveries" USING btree ("channel_id");--> statement-breakpoint
