@@ -1,9 +1,14 @@
-import type { mapRoutes } from '@frostcall/contract';
+import type { MapArea, mapRoutes } from '@frostcall/contract';
 import type { SharedRecords, StubModule } from '../stub-module';
 
-export function createMapStub(records: SharedRecords): StubModule<typeof mapRoutes> {
+export function createMapStub(
+  records: SharedRecords,
+): StubModule<typeof mapRoutes, { mapAreas: MapArea[] }> {
+  const mapAreas: MapArea[] = [];
   return {
-    records: {},
-    handlers: {},
+    records: { mapAreas },
+    handlers: {
+      getMap: () => ({ alerts: [...records.alerts.values()], areas: mapAreas }),
+    },
   };
 }
