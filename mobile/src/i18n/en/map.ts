@@ -1,1 +1,65 @@
-export const mapStrings = {} as const;
+export const mapStrings = {
+  title: 'Map',
+  intro: {
+    skip: 'Skip the intro',
+    hint: 'Tap to skip',
+    hintWithSites_one: '{{count, number}} site · Tap to skip',
+    hintWithSites_other: '{{count, number}} sites · Tap to skip',
+  },
+  style: { label: 'Map style', icy_blue: 'Icy blue', dark: 'Dark' },
+  fitSites: 'Show all my sites',
+  centerOnMe: 'Center on me',
+  positionFailure: {
+    denied: "Frostcall wasn't allowed to use your location, so the map stays on your sites.",
+    blocked: "Location is turned off for Frostcall. Allow it in your phone's Settings to center the map on you.",
+    timeout: 'Finding your location took too long. Try again near a window or outdoors.',
+    unavailable: "Your phone couldn't find your location. Check that location services are on.",
+  },
+  pin: {
+    site: '{{name}}, site',
+    hub: '{{name}}, hub',
+    group_one: '{{name}} and {{count, number}} more site',
+    group_other: '{{name}} and {{count, number}} more sites',
+    moreCount: '+{{count, number}}',
+    you: 'You',
+    yourLocation: 'Your location',
+  },
+  legend: {
+    title: 'Legend',
+    open: 'Open the legend',
+    pins: 'Pins',
+    hub: 'Hub',
+    site: 'Work site',
+    group: 'Several sites. Tap to zoom in',
+    areas: 'Storm areas',
+    areasNote:
+      'Areas come from alerts that your safety team sent and that have not ended. Where two overlap, the more severe is on top.',
+  },
+  card: {
+    openAlert: 'Opens the alert',
+    siteHasNoAlerts: 'No active alerts',
+    noAlertsTitle: 'No active alerts',
+    noAlertsMessage: 'Storm areas appear here when your safety team sends an alert.',
+    loading: 'Loading alerts',
+    loadFailed: "Couldn't load alerts",
+  },
+  noSites: {
+    title: 'No sites yet',
+    employeeMessage: 'Your work sites appear here once your safety team assigns you to one.',
+    leadMessage: 'Add your first work site to see it here with any storms around it.',
+    add: 'Add a site',
+  },
+  unavailable: {
+    title: "The map isn't available in this version.",
+    message: 'Your sites and their alerts are listed below.',
+  },
+  preview: {
+    label: 'Map showing where {{name}} is',
+    unnamedSite: 'This site',
+    outsideTitle: 'This pin is outside the United States.',
+    outsideMessage: 'Check the latitude and longitude.',
+    lonSignMessage: 'Did you mean longitude {{lon}}?',
+    latSignMessage: 'Did you mean latitude {{lat}}?',
+    swappedMessage: 'Latitude and longitude look swapped.',
+  },
+} as const;

@@ -1,3 +1,0 @@
-import type { Maps } from '../device/maps';
-
-export const maps: Maps = {};
