@@ -4,8 +4,7 @@ import type { Coordinate } from './maps';
 export type PositionFailure = 'denied' | 'blocked' | 'timeout' | 'unavailable';
 
 export type PositionResult =
-  | { status: 'success'; coordinate: Coordinate }
-  | { status: PositionFailure };
+  { status: 'success'; coordinate: Coordinate } | { status: PositionFailure };
 
 export interface Geolocation {
   /** Asks for permission if necessary, then reads the position once. Never rejects. */

@@ -11,7 +11,8 @@ export const mapStrings = {
   centerOnMe: 'Center on me',
   positionFailure: {
     denied: "Frostcall wasn't allowed to use your location, so the map stays on your sites.",
-    blocked: "Location is turned off for Frostcall. Allow it in your phone's Settings to center the map on you.",
+    blocked:
+      "Location is turned off for Frostcall. Allow it in your phone's Settings to center the map on you.",
     timeout: 'Finding your location took too long. Try again near a window or outdoors.',
     unavailable: "Your phone couldn't find your location. Check that location services are on.",
   },

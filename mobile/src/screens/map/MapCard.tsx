@@ -48,7 +48,11 @@ function StatusCard({ icon, title, message, action }: StatusCardProps): ReactEle
     <Card style={styles.status}>
       <View style={styles.statusRow}>
         <View style={styles.iconTile}>
-          {icon ? <Icon name={icon} color="primary" /> : <ActivityIndicator color={colors.primary} />}
+          {icon ? (
+            <Icon name={icon} color="primary" />
+          ) : (
+            <ActivityIndicator color={colors.primary} />
+          )}
         </View>
         <View style={styles.statusText}>
           <Text variant="cardTitle">{title}</Text>

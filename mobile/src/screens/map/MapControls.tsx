@@ -64,7 +64,12 @@ export function FitSitesButton({ onPress }: { onPress: () => void }): ReactEleme
   const { t } = useTranslation();
   return (
     <FloatingSurface>
-      <IconButton icon="fit-to-screen-outline" label={t('map.fitSites')} size={22} onPress={onPress} />
+      <IconButton
+        icon="fit-to-screen-outline"
+        label={t('map.fitSites')}
+        size={22}
+        onPress={onPress}
+      />
     </FloatingSurface>
   );
 }

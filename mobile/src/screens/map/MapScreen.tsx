@@ -63,7 +63,11 @@ export function MapScreen(): ReactElement {
       return <SiteList sites={sites} alerts={content.alerts} query={mapQuery} />;
     return (
       <ScrollView contentContainerStyle={styles.placeholder}>
-        {sites?.length === 0 ? <NoSites /> : <QueryPlaceholder query={sites ? mapQuery : sitesQuery} />}
+        {sites?.length === 0 ? (
+          <NoSites />
+        ) : (
+          <QueryPlaceholder query={sites ? mapQuery : sitesQuery} />
+        )}
       </ScrollView>
     );
   }
@@ -77,7 +81,9 @@ export function MapScreen(): ReactElement {
             <SiteMap sites={sites} content={content} query={mapQuery} />
           </ThemeContext>
         ) : (
-          <HeroScreen header={<HeroTitle title={t('map.title')} />}>{renderWithoutMap()}</HeroScreen>
+          <HeroScreen header={<HeroTitle title={t('map.title')} />}>
+            {renderWithoutMap()}
+          </HeroScreen>
         )}
       </View>
       {isIntroVisible && <GlobeIntro sites={sites} onFinish={() => setIsIntroFinished(true)} />}

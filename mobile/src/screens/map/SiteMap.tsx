@@ -110,7 +110,9 @@ export function SiteMap({ sites, content, query }: SiteMapProps): ReactElement {
             // A new first card, such as a more severe alert, resets the scroll position.
             <CardPager key={getItemKey(items[0])} items={items} />
           ) : (
-            <SingleCard>{content ? <NoAlertsCard /> : <PendingAlertsCard query={query} />}</SingleCard>
+            <SingleCard>
+              {content ? <NoAlertsCard /> : <PendingAlertsCard query={query} />}
+            </SingleCard>
           )}
         </View>
       </View>

@@ -32,7 +32,10 @@ function compareSeverity(first: { severity: Severity }, second: { severity: Seve
 export function getCurrentContent(content: MapContent, now: Date): CurrentContent {
   const alerts = content.alerts
     .filter(alert => ['upcoming', 'active'].includes(getAlertPhase(alert, now)))
-    .sort((first, second) => compareSeverity(second, first) || Date.parse(second.sentAt) - Date.parse(first.sentAt));
+    .sort(
+      (first, second) =>
+        compareSeverity(second, first) || Date.parse(second.sentAt) - Date.parse(first.sentAt),
+    );
 
   const areas = content.areas.flatMap(area => {
     const severity = alerts.find(alert => coversAlert(area, alert))?.severity;

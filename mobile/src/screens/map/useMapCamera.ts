@@ -36,7 +36,10 @@ export function useMapCamera(sites: Site[], viewSize: Size): MapCamera {
 
   const fitSites = useEffectEvent(() => fitCoordinates(sites, 'allSites'));
   // A change to another field of a site, or to their order, gives the same value.
-  const positionChecksum = sites.reduce((sum, { lat, lon }) => sum + Math.round((lat * 360 + lon) * 1e4), 0);
+  const positionChecksum = sites.reduce(
+    (sum, { lat, lon }) => sum + Math.round((lat * 360 + lon) * 1e4),
+    0,
+  );
   useEffect(() => fitSites(), [positionChecksum]);
 
   return { mapRef, initialRegion, region, setRegion, fitCoordinates };

@@ -103,16 +103,19 @@ test('an unknown zone does not delay the others', async () => {
   expect(await listStoredZoneCodes()).toEqual(['NYZ002']);
 });
 
-test.each([429, 503, null])('the response %s ends the run, and the next skips that zone', async response => {
-  responses = { NYZ001: response };
-  await insertStorm(['NYZ001', 'NYZ002']);
+test.each([429, 503, null])(
+  'the response %s ends the run, and the next skips that zone',
+  async response => {
+    responses = { NYZ001: response };
+    await insertStorm(['NYZ001', 'NYZ002']);
 
-  await runJob();
-  expect(requestPaths).toEqual(['/zones/forecast/NYZ001']);
+    await runJob();
+    expect(requestPaths).toEqual(['/zones/forecast/NYZ001']);
 
-  await runJob(FETCH_INTERVAL_MS);
-  expect(requestPaths).toEqual(['/zones/forecast/NYZ001', '/zones/forecast/NYZ002']);
-});
+    await runJob(FETCH_INTERVAL_MS);
+    expect(requestPaths).toEqual(['/zones/forecast/NYZ001', '/zones/forecast/NYZ002']);
+  },
+);
 
 test('the retry delay doubles after each failure', async () => {
   responses = { NYZ001: 500 };

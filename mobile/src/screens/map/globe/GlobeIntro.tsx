@@ -75,10 +75,17 @@ export function GlobeIntro({ sites, onFinish }: GlobeIntroProps): ReactElement {
       needsOffscreenAlphaCompositing
       style={[styles.overlay, { opacity: interpolateZoom([0.35, 1], [1, 0]) }]}
     >
-      <Pressable role="button" aria-label={t('map.intro.skip')} onPress={onFinish} style={styles.fill}>
+      <Pressable
+        role="button"
+        aria-label={t('map.intro.skip')}
+        onPress={onFinish}
+        style={styles.fill}
+      >
         <LinearGradient colors={globeColors.sky} style={styles.sky}>
           <Stars />
-          <Animated.View style={{ transform: [{ scale: interpolateZoom([0, 1], [1, ZOOM_SCALE]) }] }}>
+          <Animated.View
+            style={{ transform: [{ scale: interpolateZoom([0, 1], [1, ZOOM_SCALE]) }] }}
+          >
             <Globe
               size={diameter * ATMOSPHERE_RATIO}
               target={sites ? fitRegion(sites, windowSize, 0) : US_CENTER}
@@ -88,13 +95,27 @@ export function GlobeIntro({ sites, onFinish }: GlobeIntroProps): ReactElement {
           <Animated.View
             style={[
               styles.caption,
-              { bottom: (windowSize.height - diameter) * 0.12, opacity: interpolateZoom([0, 0.1], [1, 0]) },
+              {
+                bottom: (windowSize.height - diameter) * 0.12,
+                opacity: interpolateZoom([0, 0.1], [1, 0]),
+              },
             ]}
           >
-            <Text variant="heading" color="onHeader" isCentered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="heading"
+              color="onHeader"
+              isCentered
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {organizationName}
             </Text>
-            <Text variant="secondary" color="onHeaderSecondary" isCentered maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="secondary"
+              color="onHeaderSecondary"
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
               {sites ? t('map.intro.hintWithSites', { count: sites.length }) : t('map.intro.hint')}
             </Text>
           </Animated.View>
