@@ -14,8 +14,9 @@ export interface Size {
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The limit of the Web Mercator projection. */
 const MAX_LAT = 85;
-/** The fitted span as a multiple of the sites' span, which leaves room for their labels. */
-const FIT_RATIO = 1.5;
+const MAX_LON_DELTA = 180;
+/** The least fitted span as a multiple of the sites' span, which leaves room for their labels. */
+const FIT_RATIO = 1.4;
 
 /** Maps any longitude, or difference of longitudes, into -180 to 180. */
 export function wrapLongitude(lon: number): number {
@@ -57,10 +58,8 @@ export function fitRegion(coordinates: Coordinate[], size: Size, marginDegrees: 
   const xRange = antimeridianRange.span < directRange.span ? antimeridianRange : directRange;
 
   const aspectRatio = size.width / size.height;
-  const lonDelta = Math.min(
-    Math.max(xRange.span, yRange.span * aspectRatio) * FIT_RATIO + marginDegrees,
-    180,
-  );
+  const span = Math.max(xRange.span, yRange.span * aspectRatio);
+  const lonDelta = Math.min(Math.max(span * FIT_RATIO, span + marginDegrees), MAX_LON_DELTA);
   const getLat = (offsetY: number): number =>
     unprojectPoint({ x: 0, y: yRange.center + offsetY }).lat;
   const halfHeight = lonDelta / aspectRatio / 2;

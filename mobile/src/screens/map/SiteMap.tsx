@@ -1,13 +1,14 @@
 import type { Site } from '@frostcall/contract';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StaleDataNotice, type QueryState } from '../../components/common/QueryStates';
 import { isInsideArea } from '../../components/maps/map-geometry';
 import { useDevice } from '../../device/device-context';
 import type { Coordinate } from '../../device/maps';
-import { spacing } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/theme-context';
+import { radius, spacing } from '../../theme/tokens';
 import { CardPager, SingleCard } from './CardPager';
 import { layOutPins, type PinLayout } from './lay-out-pins';
 import { Legend } from './Legend';
@@ -34,6 +35,7 @@ interface SiteMapProps {
 
 export function SiteMap({ sites, content, query }: SiteMapProps): ReactElement {
   const { MapView } = useDevice().maps;
+  const styles = useStyles();
   const mapStyle = useMapStyle();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -95,8 +97,10 @@ export function SiteMap({ sites, content, query }: SiteMapProps): ReactElement {
           <StyleToggle />
           <FitSitesButton onPress={showAllSites} />
         </View>
-        <StaleDataNotice query={query} />
         <Legend areas={areas} />
+        <View style={styles.notice}>
+          <StaleDataNotice query={query} />
+        </View>
       </View>
 
       <View style={styles.bottom}>
@@ -120,9 +124,10 @@ export function SiteMap({ sites, content, query }: SiteMapProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ floatingShadow }) => ({
   screen: { flex: 1, justifyContent: 'space-between' },
   top: { paddingHorizontal: spacing.base, gap: spacing.sm, pointerEvents: 'box-none' },
   controlRow: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
   bottom: { paddingBottom: spacing.md, gap: spacing.md, pointerEvents: 'box-none' },
-});
+  notice: { borderRadius: radius.control, boxShadow: floatingShadow },
+}));

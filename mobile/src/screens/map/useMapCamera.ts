@@ -8,9 +8,9 @@ const ANIMATION_DURATION_MS = 450;
 
 /** Degrees of longitude that are added around the coordinates. */
 const MARGINS = {
-  /** Shows the county around a single site. */
-  allSites: 1.3,
-  user: 0.6,
+  /** Shows the counties around a single site. */
+  allSites: 2.2,
+  user: 0.9,
   /** Separates sites that are a few buildings apart. */
   group: 0.01,
 };
