@@ -170,6 +170,15 @@ CREATE TABLE "issue_reports" (
 	CONSTRAINT "issue_reports_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "zone_outlines" (
+	"zone_code" text PRIMARY KEY NOT NULL,
+	"detailed_geometry" jsonb,
+	"detailed_point_count" integer DEFAULT 0 NOT NULL,
+	"coarse_geometry" jsonb,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"next_fetch_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
