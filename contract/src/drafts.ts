@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import { alertSchema } from './alerts';
-import { deliveryTypeSchema } from './channels';
+import { deliveryTypeSchema, type DeliveryType } from './channels';
 import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
 import { LIMITS } from './limits';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import type { Route, RouteTable } from './route';
-import { matchReasonSchema, updateReasonSchema } from './weather';
+import { ratedSeveritySchema } from './severity';
+import {
+  matchReasonSchema,
+  officialTextSchema,
+  sourceSummarySchema,
+  updateReasonSchema,
+} from './weather';
+
+/** The most drafts that one approval can include beside the reviewed draft. */
+export const MAX_ADDITIONAL_DRAFT_COUNT = 200;
 
 const versionSchema = z.int32().min(1);
 
@@ -24,9 +33,73 @@ export const draftSchema = alertSchema.extend({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const draftContentSchema = z.object({
-  title: createTextSchema(LIMITS.alertTitleLength).min(1),
+/** Another site's unedited pending draft from the same source event. */
+export const relatedDraftSchema = draftSchema
+  .pick({
+    id: true,
+    version: true,
+    siteId: true,
+    siteName: true,
+    memberCount: true,
+    matchReason: true,
+  })
+  .extend({ availableChannels: z.array(deliveryTypeSchema) });
+export type RelatedDraft = z.infer<typeof relatedDraftSchema>;
+
+/** Active members who belong to the same sites. Each member is in exactly one group. */
+export const memberGroupSchema = z.object({ siteIds: z.array(idSchema), memberCount: z.int() });
+export type MemberGroup = z.infer<typeof memberGroupSchema>;
+
+export const sourceSnapshotSchema = z.object({
+  sourceEvent: sourceSummarySchema,
+  officialText: officialTextSchema,
+});
+export type SourceSnapshot = z.infer<typeof sourceSnapshotSchema>;
+
+export const draftDetailSchema = draftSchema.extend({
+  officialText: officialTextSchema.nullable(),
+  /** The source event that a lead's edit was based on, once a newer one has replaced it. */
+  editedSource: sourceSnapshotSchema.nullable(),
+  /** Push, and the types of the site's channels. */
+  availableChannels: z.array(deliveryTypeSchema),
+  /** The drafts that an approval accepts as `additionalDrafts`, by site name. */
+  relatedDrafts: z.array(relatedDraftSchema),
+  /** The members of this draft's site and of the related drafts' sites. */
+  memberGroups: z.array(memberGroupSchema),
+});
+export type DraftDetail = z.infer<typeof draftDetailSchema>;
+
+/** Counts the members of `siteIds`. A member of several of those sites counts once. */
+export function countMembers(memberGroups: MemberGroup[], siteIds: string[]): number {
+  const siteIdSet = new Set(siteIds);
+  return memberGroups
+    .filter(group => group.siteIds.some(siteId => siteIdSet.has(siteId)))
+    .reduce((total, group) => total + group.memberCount, 0);
+}
+
+/** The delivery types that a site gets: those of `chosenChannels` that it has. */
+export function getSiteChannels(
+  chosenChannels: DeliveryType[],
+  availableChannels: DeliveryType[],
+): DeliveryType[] {
+  return availableChannels.filter(type => chosenChannels.includes(type));
+}
+
+const draftTextSchema = z.object({
+  title: createTextSchema(LIMITS.alertTitleLength)
+    .min(1)
+    .overwrite(title => title.replace(/[\r\n]+/g, ' ')),
   body: createTextSchema(LIMITS.alertBodyLength).min(1),
+});
+export type DraftText = z.infer<typeof draftTextSchema>;
+
+export const newDraftSchema = draftTextSchema.extend({
+  siteId: idSchema,
+  severity: ratedSeveritySchema,
+});
+export type NewDraft = z.infer<typeof newDraftSchema>;
+
+export const draftContentSchema = draftTextSchema.extend({
   channels: z.array(deliveryTypeSchema).min(1).max(deliveryTypeSchema.options.length),
 });
 export type DraftContent = z.infer<typeof draftContentSchema>;
@@ -34,10 +107,24 @@ export type DraftContent = z.infer<typeof draftContentSchema>;
 export const draftEditSchema = draftContentSchema.extend({ version: versionSchema });
 export type DraftEdit = z.infer<typeof draftEditSchema>;
 
-export const draftApprovalSchema = draftContentSchema.partial().extend({ version: versionSchema });
+/**
+ * Every draft of an approval gets the reviewed draft's text, and those of `channels` that its site
+ * has. Without `channels`, each draft keeps its own.
+ */
+export const draftApprovalSchema = draftContentSchema.partial().extend({
+  version: versionSchema,
+  additionalDrafts: z
+    .array(z.object({ id: idSchema, version: versionSchema }))
+    .max(MAX_ADDITIONAL_DRAFT_COUNT)
+    .optional(),
+});
 export type DraftApproval = z.infer<typeof draftApprovalSchema>;
 
-export const draftErrorStatuses = { version_conflict: 409, invalid_status: 409 } as const;
+export const draftErrorStatuses = {
+  version_conflict: 409,
+  invalid_status: 409,
+  no_available_channel: 409,
+} as const;
 
 const draftAction = {
   method: 'POST',
@@ -55,6 +142,22 @@ export const draftRoutes = {
     query: pageQuerySchema.extend({ siteId: idSchema.optional() }),
     response: createPageSchema(draftSchema),
   },
+  createDraft: {
+    method: 'POST',
+    path: '/drafts',
+    access: 'lead',
+    summary: "Create a pending draft from a lead's own message",
+    body: newDraftSchema,
+    response: draftSchema,
+  },
+  getDraft: {
+    method: 'GET',
+    path: '/drafts/:id',
+    access: 'lead',
+    summary: 'Get a draft in its current status, with what a lead needs to review it',
+    params: idParamsSchema,
+    response: draftDetailSchema,
+  },
   editDraft: {
     ...draftAction,
     method: 'PUT',
@@ -65,7 +168,7 @@ export const draftRoutes = {
   approveDraft: {
     ...draftAction,
     path: '/drafts/:id/approve',
-    summary: 'Approve a draft for delivery',
+    summary: 'Approve a draft for delivery, and any additional drafts in the same transaction',
     body: draftApprovalSchema,
   },
   holdDraft: { ...draftAction, path: '/drafts/:id/hold', summary: 'Hold a pending draft' },

@@ -1,48 +1,159 @@
-import { ApiError, type Draft, type DraftApproval } from '@frostcall/contract';
-import { eq } from 'drizzle-orm';
+import {
+  ApiError,
+  getSiteChannels,
+  type DeliveryType,
+  type Draft,
+  type DraftApproval,
+} from '@frostcall/contract';
+import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { enqueueJob } from '../../infrastructure/jobs/job';
+import type { Executor } from '../../infrastructure/db/database';
+import { enqueueJobs } from '../../infrastructure/jobs/job';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
+import { loadDeliveryTypes } from '../channels/delivery-types';
 import { sendAlertJob } from '../delivery/send-alert';
-import { applyContent } from './edit-draft';
-import { lockDraft } from './lock-draft';
-import { getDraft } from './select-drafts';
+import { applyText } from './edit-draft';
+import { emitDraftEvent } from './emit-draft-event';
+import { lockAlerts, lockDraft } from './lock-draft';
+import { listRelatedDrafts } from './related-drafts';
+import { getDraft, type DraftRecord } from './select-drafts';
 
-/** Expiry runs on a timer, so a draft can outlast its hazard by a moment. */
-function hasHazardEnded({ kind, sourceEvent }: Draft, now: Date): boolean {
-  return kind !== 'all_clear' && sourceEvent !== null && new Date(sourceEvent.endsAt) <= now;
+type DraftReference = Pick<Draft, 'id' | 'version'>;
+
+const getIds = (drafts: DraftReference[]): string[] => drafts.map(draft => draft.id);
+
+/** Returns the locked drafts of `references`. Throws unless each is related to `draft` and unchanged. */
+async function getAdditionalDrafts(
+  transaction: Executor,
+  caller: Caller,
+  now: Date,
+  draft: DraftRecord,
+  references: DraftReference[],
+): Promise<DraftRecord[]> {
+  const relatedDrafts = await listRelatedDrafts(
+    transaction,
+    caller,
+    now,
+    draft,
+    getIds(references),
+  );
+  return references.map(({ id, version }) => {
+    const relatedDraft = relatedDrafts.find(candidate => candidate.id === id);
+    if (relatedDraft?.version === version) return relatedDraft;
+    throw new ApiError(
+      'version_conflict',
+      `Draft ${id} is not an unedited pending draft with version ${version} from the source event of draft ${draft.id}`,
+    );
+  });
 }
 
-/** The only function that sets the status `approved`. */
+/** Gives `targetDrafts` the text of `draft`, and with it the same attribution. */
+async function copyText(
+  transaction: Executor,
+  caller: Caller,
+  now: Date,
+  { id, title, body, isEdited, editedBy }: DraftRecord,
+  targetDrafts: DraftRecord[],
+): Promise<void> {
+  await transaction
+    .update(alerts)
+    .set({ title, body, isEdited, editedBy })
+    .where(inArray(alerts.id, getIds(targetDrafts)));
+  if (!isEdited) return;
+  await recordAuditEvents(
+    transaction,
+    targetDrafts.map(targetDraft => ({
+      alertId: targetDraft.id,
+      type: 'edited',
+      actorUserId: caller.userId,
+      details: { copiedFromAlertId: id },
+      createdAt: now,
+    })),
+  );
+}
+
+/** Limits each draft's channels to those that its site has. Throws if that leaves a draft with none. */
+async function applyChannels(
+  transaction: Executor,
+  drafts: DraftRecord[],
+  chosenChannels: DeliveryType[] | undefined,
+): Promise<void> {
+  const getDeliveryTypes = await loadDeliveryTypes(
+    transaction,
+    drafts.map(draft => draft.siteId),
+  );
+  const rows = drafts.map(({ id, siteId, channels: savedChannels }) => {
+    const requestedChannels = chosenChannels ?? savedChannels;
+    const channels = getSiteChannels(requestedChannels, getDeliveryTypes(siteId));
+    if (channels.length > 0) return { id, channels };
+    throw new ApiError(
+      'no_available_channel',
+      `Site ${siteId} has none of the channels ${requestedChannels.join(', ')}`,
+    );
+  });
+  await transaction
+    .update(alerts)
+    .set({ channels: sql`chosen.channels` })
+    .from(
+      sql`jsonb_to_recordset(${JSON.stringify(rows)}::jsonb) as chosen(id uuid, channels text[])`,
+    )
+    .where(sql`${alerts.id} = chosen.id`);
+}
+
+/** The only function that sets the status `approved`. It approves all of the drafts, or none. */
 export async function approveDraft(
   { db, clock, realtime }: Context,
   caller: Caller,
   draftId: string,
-  { version, ...content }: DraftApproval,
+  { version, channels, additionalDrafts: references = [], ...text }: DraftApproval,
 ): Promise<Draft> {
-  const approvedDraft = await db.transaction(async transaction => {
+  const draftIds = [draftId, ...getIds(references)];
+  if (new Set(draftIds).size < draftIds.length) {
+    throw new ApiError(
+      'invalid_request',
+      'body.additionalDrafts: a draft id occurs more than once',
+    );
+  }
+
+  const { approvedDraft, additionalDrafts } = await db.transaction(async transaction => {
+    await lockAlerts(transaction, caller, draftIds);
     const now = clock.now();
-    const draft = await lockDraft(transaction, caller, draftId, version);
-    await applyContent(transaction, caller, draft, content, now);
+    const draft = await lockDraft(transaction, caller, now, draftId, version);
+    const additionalDrafts = await getAdditionalDrafts(transaction, caller, now, draft, references);
+
+    const editedDraft = await applyText(transaction, caller, now, draft, text);
+    await copyText(transaction, caller, now, editedDraft, additionalDrafts);
+    await applyChannels(transaction, [draft, ...additionalDrafts], channels);
     await transaction
       .update(alerts)
-      .set({ status: 'approved', approvedBy: caller.userId, approvedAt: now })
-      .where(eq(alerts.id, draftId));
-    await recordAuditEvents(transaction, [
-      { alertId: draftId, type: 'approved', actorUserId: caller.userId, createdAt: now },
-    ]);
-    await enqueueJob(transaction, sendAlertJob, { alertId: draftId });
+      .set({
+        status: 'approved',
+        approvedBy: caller.userId,
+        approvedAt: now,
+        version: sql`${alerts.version} + 1`,
+      })
+      .where(inArray(alerts.id, draftIds));
+    await recordAuditEvents(
+      transaction,
+      draftIds.map(alertId => ({
+        alertId,
+        type: 'approved',
+        actorUserId: caller.userId,
+        createdAt: now,
+      })),
+    );
+    await enqueueJobs(
+      transaction,
+      sendAlertJob,
+      draftIds.map(alertId => ({ alertId })),
+    );
+    return { approvedDraft: await getDraft(transaction, caller, now, draftId), additionalDrafts };
+  });
 
-    const result = await getDraft(transaction, caller, draftId);
-    if (hasHazardEnded(result, now))
-      throw new ApiError('invalid_status', `The hazard of draft ${draftId} has ended`);
-    return result;
-  });
-  realtime.emitToSiteLeads(approvedDraft.siteId, 'draft:updated', {
-    draftId,
-    siteId: approvedDraft.siteId,
-  });
+  for (const draft of [approvedDraft, ...additionalDrafts]) {
+    emitDraftEvent(realtime, 'draft:updated', draft);
+  }
   return approvedDraft;
 }

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
+import { emitDraftEvent } from './emit-draft-event';
 import { lockDraft } from './lock-draft';
 import { getDraft } from './select-drafts';
 
@@ -17,7 +18,8 @@ export async function changeDraftStatus(
   status: keyof typeof AUDIT_EVENT_TYPES,
 ): Promise<Draft> {
   const changedDraft = await db.transaction(async transaction => {
-    const draft = await lockDraft(transaction, caller, draftId);
+    const now = clock.now();
+    const draft = await lockDraft(transaction, caller, now, draftId);
     if (!canTransition(draft.status, status)) {
       throw new ApiError(
         'invalid_status',
@@ -33,14 +35,11 @@ export async function changeDraftStatus(
         alertId: draftId,
         type: AUDIT_EVENT_TYPES[status],
         actorUserId: caller.userId,
-        createdAt: clock.now(),
+        createdAt: now,
       },
     ]);
-    return getDraft(transaction, caller, draftId);
+    return getDraft(transaction, caller, now, draftId);
   });
-  realtime.emitToSiteLeads(changedDraft.siteId, 'draft:updated', {
-    draftId,
-    siteId: changedDraft.siteId,
-  });
+  emitDraftEvent(realtime, 'draft:updated', changedDraft);
   return changedDraft;
 }

@@ -1,54 +1,53 @@
-import type { Draft, DraftContent, DraftEdit } from '@frostcall/contract';
+import type { Draft, DraftEdit, DraftText } from '@frostcall/contract';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
-import { alerts, type AlertRow } from '../alerts/schema';
+import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
+import { emitDraftEvent } from './emit-draft-event';
 import { lockDraft } from './lock-draft';
-import { getDraft } from './select-drafts';
+import { getDraft, type DraftRecord } from './select-drafts';
 
-/** Writes `content` to a locked draft and increments its version. Omitted fields keep their value. */
-export async function applyContent(
+/** Writes `text` to a locked draft as the caller's edit, unless it equals the stored text. */
+export async function applyText(
   transaction: Executor,
   caller: Caller,
-  draft: AlertRow,
-  content: Partial<DraftContent>,
   now: Date,
-): Promise<void> {
-  const { title = draft.title, body = draft.body, channels = draft.channels } = content;
-  const isTextChanged = title !== draft.title || body !== draft.body;
-  await transaction
-    .update(alerts)
-    .set({
-      title,
-      body,
-      channels: [...new Set(channels)],
-      version: draft.version + 1,
-      ...(isTextChanged && { isEdited: true, editedBy: caller.userId, editedSourceEventId: null }),
-    })
-    .where(eq(alerts.id, draft.id));
-  if (isTextChanged) {
-    await recordAuditEvents(transaction, [
-      { alertId: draft.id, type: 'edited', actorUserId: caller.userId, createdAt: now },
-    ]);
-  }
+  draft: DraftRecord,
+  { title = draft.title, body = draft.body }: Partial<DraftText>,
+): Promise<DraftRecord> {
+  if (title === draft.title && body === draft.body) return draft;
+  const values = {
+    title,
+    body,
+    isEdited: true,
+    editedBy: caller.userId,
+    editedSourceEventId: null,
+  };
+  await transaction.update(alerts).set(values).where(eq(alerts.id, draft.id));
+  await recordAuditEvents(transaction, [
+    { alertId: draft.id, type: 'edited', actorUserId: caller.userId, createdAt: now },
+  ]);
+  return { ...draft, ...values };
 }
 
 export async function editDraft(
   { db, clock, realtime }: Context,
   caller: Caller,
   draftId: string,
-  { version, ...content }: DraftEdit,
+  { version, channels, ...text }: DraftEdit,
 ): Promise<Draft> {
   const editedDraft = await db.transaction(async transaction => {
-    const draft = await lockDraft(transaction, caller, draftId, version);
-    await applyContent(transaction, caller, draft, content, clock.now());
-    return getDraft(transaction, caller, draftId);
+    const now = clock.now();
+    const draft = await lockDraft(transaction, caller, now, draftId, version);
+    await applyText(transaction, caller, now, draft, text);
+    await transaction
+      .update(alerts)
+      .set({ channels: [...new Set(channels)], version: version + 1 })
+      .where(eq(alerts.id, draftId));
+    return getDraft(transaction, caller, now, draftId);
   });
-  realtime.emitToSiteLeads(editedDraft.siteId, 'draft:updated', {
-    draftId,
-    siteId: editedDraft.siteId,
-  });
+  emitDraftEvent(realtime, 'draft:updated', editedDraft);
   return editedDraft;
 }

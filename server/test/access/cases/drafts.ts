@@ -3,6 +3,13 @@ import type { AccessCases } from '../access-case';
 
 export const draftCases: AccessCases<typeof draftRoutes> = {
   listDrafts: () => ({ input: { query: {} }, outsiderResult: 'success' }),
+  createDraft: ({ site }) => ({
+    input: {
+      body: { siteId: site.id, title: 'Site closed', body: 'Stay home.', severity: 'Severe' },
+    },
+    outsiderResult: 'not_found',
+  }),
+  getDraft: ({ draft }) => ({ input: { params: draft }, outsiderResult: 'not_found' }),
   editDraft: ({ draft }) => ({
     input: {
       params: draft,
