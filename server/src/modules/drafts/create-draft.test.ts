@@ -25,14 +25,12 @@ test("a lead's own message is a pending draft that is credited to the safety tea
 
 test('a new draft starts with every delivery type that its site has', async () => {
   const { lead, site } = await server.createOrganization();
-  await server.context.db
-    .insert(channels)
-    .values({
-      orgId: site.orgId,
-      siteId: site.id,
-      type: 'slack',
-      target: 'https://slack.example/hook',
-    });
+  await server.context.db.insert(channels).values({
+    orgId: site.orgId,
+    siteId: site.id,
+    type: 'slack',
+    target: 'https://slack.example/hook',
+  });
 
   const draft = await lead.createDraft({ body: { ...message, siteId: site.id } });
 
