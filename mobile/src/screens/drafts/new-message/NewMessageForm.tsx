@@ -29,9 +29,10 @@ export function NewMessageForm({ sites, initialValues }: NewMessageFormProps): R
   const navigation = useNavigation<ScreenProps<'NewMessage'>['navigation']>();
   const isOnline = useIsOnline();
   const [createDraft, { data: createdDraft, error, isLoading }] = useCreateDraftMutation();
+  const onlySite = sites.length === 1 ? sites[0] : undefined;
   const form = useSchemaForm(newDraftSchema, {
     defaultValues: {
-      siteId: sites.length === 1 ? sites[0]?.id : '',
+      siteId: onlySite?.id ?? '',
       ...getTemplate('blank'),
       ...initialValues,
     },

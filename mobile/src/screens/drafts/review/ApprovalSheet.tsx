@@ -20,9 +20,10 @@ function groupSitesByChannels(sites: RecipientSite[]): Map<string, string[]> {
 }
 
 export function ApprovalSheet({
+  siteName,
   children,
   ...state
-}: PropsWithChildren<ConfirmationState>): ReactElement | null {
+}: PropsWithChildren<ConfirmationState & { siteName: string }>): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { approval, confirmApproval } = state.actions;
@@ -37,7 +38,7 @@ export function ApprovalSheet({
       message={
         sites.length > 1
           ? t('drafts.approval.severalSites', { count: sites.length })
-          : t('drafts.approval.oneSite', { siteName: sites[0]?.siteName })
+          : t('drafts.approval.oneSite', { siteName })
       }
       confirmLabel={t('drafts.approval.confirm')}
       onConfirm={() => confirmApproval(approval)}

@@ -112,6 +112,7 @@ export function DraftReview({
 
       <ApprovalSheet
         actions={actions}
+        siteName={draft.siteName}
         isOutdated={isOutdated || (isIdle && Boolean(hasChangedAdditionalDraft))}
         onReviewChange={showLatestVersion}
       >
