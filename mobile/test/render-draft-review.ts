@@ -1,6 +1,6 @@
 import type { Draft, DraftDetail } from '@frostcall/contract';
 import { buildDraft } from '@frostcall/dev/api-stub/builders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './render-app';
 
 export async function pressButton(name: string | RegExp) {
@@ -35,5 +35,8 @@ export async function renderDraftReview(
 
   const getApprovalBodies = () => app.stub.getRequests('approveDraft').map(request => request.body);
 
-  return { app, draft, changeDraft, emitDraftUpdate, getApprovalBodies };
+  const waitForReviewToClose = () =>
+    waitFor(() => expect(app.runtime.navigationRef.getCurrentRoute()?.name).toBe('Alerts'));
+
+  return { app, draft, changeDraft, emitDraftUpdate, getApprovalBodies, waitForReviewToClose };
 }

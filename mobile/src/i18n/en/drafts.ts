@@ -37,7 +37,7 @@ export const draftsStrings = {
   summary: {
     ownMessage: 'Message from the safety team',
     period: '{{siteName}} · {{start}} to {{end}}',
-    allClear: 'All clear: the alert that you sent was cancelled',
+    allClear: 'All clear: the sent alert was cancelled',
     held: 'On hold. Nothing has been sent.',
     upgradedFrom: 'Upgraded from {{event}}',
     replaces: 'Replaces the {{event}}',
@@ -113,9 +113,10 @@ export const draftsStrings = {
     cancel: 'Keep draft',
   },
   change: {
-    title: 'This draft changed while you were reviewing it.',
+    title: 'This draft changed since you opened it.',
     text: 'Read the new text before you approve.',
     details: 'Its text is the same. Check the details before you approve.',
+    textReplaced: 'Read the new text before you approve. What you typed is kept below it.',
     outdated: 'What you typed is kept.',
     showNewVersion: 'Show the new version',
     shown: 'Now showing the newest version.',
@@ -123,8 +124,8 @@ export const draftsStrings = {
     restore: 'Use my text',
   },
   sourceChange: {
-    title: 'The official alert changed after this was edited.',
-    message: 'The edited text was kept. Check that it is still right.',
+    title: 'The official alert changed after the edit.',
+    message: 'Check that the edited text is still right.',
     open: 'See what changed',
     sheetTitle: 'What changed',
     sheetMessage:

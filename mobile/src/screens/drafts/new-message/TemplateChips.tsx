@@ -1,9 +1,9 @@
 import type { DraftText } from '@frostcall/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/common/Chip';
+import { Chip, ChipRow } from '../../../components/common/Chip';
 import { ConfirmSheet } from '../../../components/common/ConfirmSheet';
-import { ChipGroup } from '../FieldGroup';
+import { FieldGroup } from '../FieldGroup';
 import {
   getTemplate,
   isTemplateText,
@@ -31,16 +31,18 @@ export function TemplateChips({ text, onApply }: TemplateChipsProps): ReactEleme
 
   return (
     <>
-      <ChipGroup role="radiogroup" label={t('drafts.newMessage.startFrom')}>
-        {TEMPLATE_NAMES.map(name => (
-          <Chip
-            key={name}
-            label={t(`drafts.newMessage.template.${name}.label`)}
-            isSelected={name === appliedName}
-            onPress={() => (isTemplateText(text) ? applyTemplate(name) : setRequestedName(name))}
-          />
-        ))}
-      </ChipGroup>
+      <FieldGroup label={t('drafts.newMessage.startFrom')}>
+        <ChipRow>
+          {TEMPLATE_NAMES.map(name => (
+            <Chip
+              key={name}
+              label={t(`drafts.newMessage.template.${name}.label`)}
+              isSelected={name === appliedName}
+              onPress={() => (isTemplateText(text) ? applyTemplate(name) : setRequestedName(name))}
+            />
+          ))}
+        </ChipRow>
+      </FieldGroup>
       <ConfirmSheet
         isVisible={requestedName !== null}
         title={t('drafts.newMessage.replace.title')}

@@ -12,6 +12,7 @@ const GROUP_ICONS: Record<EventType['group'], IconName> = {
 export function getDraftIcon({ kind, sourceEvent }: Draft): IconName {
   if (kind === 'all_clear') return 'weather-sunny';
   if (!sourceEvent) return 'bullhorn-outline';
+  if (sourceEvent.event === 'Snow Squall Warning') return 'weather-windy';
   const eventType = EVENT_TYPES.find(({ name }) => name === sourceEvent.event);
   return GROUP_ICONS[eventType?.group ?? 'public'];
 }

@@ -1,8 +1,9 @@
 import type { Draft, DraftText } from '@frostcall/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
+import { DiscardChangesGuard } from '../../../components/common/DiscardChangesGuard';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { StackScreen } from '../../../components/common/StackScreen';
 import type { ScreenProps } from '../../../navigation/types';
@@ -25,6 +26,11 @@ export function ClosedDraft({ draft, typedTexts }: ClosedDraftProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'DraftReview'>['navigation']>();
   const { id, status, siteId, siteName } = draft;
+  const [reusedText, setReusedText] = useState<DraftText | null>(null);
+  // This runs after the guard below has lifted.
+  useEffect(() => {
+    if (reusedText) navigation.replace('NewMessage', { siteId, ...reusedText });
+  }, [reusedText, siteId, navigation]);
   if (status === 'pending' || status === 'held') return null;
 
   return (
@@ -54,9 +60,10 @@ export function ClosedDraft({ draft, typedTexts }: ClosedDraftProps): ReactEleme
           key={index}
           text={{ title, body }}
           actionLabel={t('drafts.closed.reuseText')}
-          onPress={() => navigation.replace('NewMessage', { siteId, title, body })}
+          onPress={() => setReusedText({ title, body })}
         />
       ))}
+      <DiscardChangesGuard hasChanges={typedTexts.length > 0 && !reusedText} />
     </StackScreen>
   );
 }

@@ -23,19 +23,14 @@ import { includesVersion, useRecipients } from './useRecipients';
 
 interface DraftReviewProps {
   latestDraft: DraftDetail;
-  refetchDraft: () => Promise<DraftDetail | undefined>;
   staleDataNotice: ReactNode;
 }
 
-export function DraftReview({
-  latestDraft,
-  refetchDraft,
-  staleDataNotice,
-}: DraftReviewProps): ReactElement {
+export function DraftReview({ latestDraft, staleDataNotice }: DraftReviewProps): ReactElement {
   const { t } = useTranslation();
   const draftForm = useDraftForm(latestDraft);
   const recipients = useRecipients(latestDraft, draftForm);
-  const actions = useDraftActions(draftForm, recipients, refetchDraft);
+  const actions = useDraftActions(draftForm, recipients);
   const { draft, hasChanges, hasTextChanges, replacedTexts, versionChange } = draftForm;
 
   // The lead's own request also produces a new version or status, which can arrive before its response.
@@ -67,7 +62,7 @@ export function DraftReview({
       tone="warning"
       icon="update"
       title={t('drafts.change.title')}
-      message={t(`drafts.change.${versionChange}`)}
+      message={t(`drafts.change.${replacedTexts.length > 0 ? 'textReplaced' : versionChange}`)}
     />
   );
   const hasChangedAdditionalDraft = actions.approval?.additionalDrafts.some(

@@ -1,13 +1,12 @@
 import type { Draft } from '@frostcall/contract';
 import { buildSentAlert } from '@frostcall/dev/api-stub/builders';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, renderDraftReview } from '../../../../test/render-draft-review';
 
-const waitForReviewToClose = () =>
-  waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
-
 test('Approve & Send includes unsaved edits and the chosen channels', async () => {
-  const { getApprovalBodies } = await renderDraftReview({ channels: ['push', 'slack'] });
+  const { getApprovalBodies, waitForReviewToClose } = await renderDraftReview({
+    channels: ['push', 'slack'],
+  });
   fireEvent.changeText(screen.getByLabelText('Title'), 'Stay home');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Slack' }));
 
@@ -21,7 +20,7 @@ test('Approve & Send includes unsaved edits and the chosen channels', async () =
 });
 
 test('an approval after Save Edit names the saved version', async () => {
-  const { getApprovalBodies } = await renderDraftReview();
+  const { getApprovalBodies, waitForReviewToClose } = await renderDraftReview();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Stay home');
   await pressButton('Save Edit');
   await screen.findByText('Edit saved. Nothing has been sent.');
@@ -58,7 +57,7 @@ test('a failed approval shows its cause and keeps the typed text', async () => {
 });
 
 test('Hold saves unsaved edits', async () => {
-  const { draft } = await renderDraftReview();
+  const { draft, waitForReviewToClose } = await renderDraftReview();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Stay home');
 
   await pressButton('Hold');
@@ -68,7 +67,7 @@ test('Hold saves unsaved edits', async () => {
 });
 
 test('a held draft can be released and then approved', async () => {
-  const { getApprovalBodies } = await renderDraftReview({ status: 'held' });
+  const { getApprovalBodies, waitForReviewToClose } = await renderDraftReview({ status: 'held' });
   await pressButton('Release');
   await screen.findByRole('button', { name: 'Hold' });
 
@@ -80,7 +79,7 @@ test('a held draft can be released and then approved', async () => {
 });
 
 test('Discard takes effect only after its confirmation', async () => {
-  const { draft } = await renderDraftReview();
+  const { draft, waitForReviewToClose } = await renderDraftReview();
   await pressButton('Discard');
   await screen.findByText('Discard this draft?');
   expect(draft.status).toBe('pending');

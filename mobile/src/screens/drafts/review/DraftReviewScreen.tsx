@@ -39,7 +39,6 @@ export function DraftReviewScreen({ route }: ScreenProps<'DraftReview'>): ReactE
   return (
     <DraftReview
       latestDraft={latestDraft}
-      refetchDraft={async () => (await query.refetch()).data}
       staleDataNotice={<StaleDataNotice query={{ ...query, fulfilledTimeStamp }} />}
     />
   );

@@ -1,13 +1,9 @@
-import {
-  isDraftStatus,
-  type DraftContent,
-  type DraftDetail,
-  type RelatedDraft,
-} from '@frostcall/contract';
+import { isDraftStatus, type DraftContent, type RelatedDraft } from '@frostcall/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
+  draftsApi,
   useApproveDraftMutation,
   useDiscardDraftMutation,
   useEditDraftMutation,
@@ -17,6 +13,7 @@ import {
 import { toRequestError } from '../../../api/request-error';
 import { showToast } from '../../../components/common/Toast';
 import { getErrorMessage } from '../../../i18n/error-message';
+import { useAppDispatch } from '../../../store/hooks';
 import { formatMemberCount, getUnreachableMessage } from './recipient-text';
 import type { DraftForm } from './useDraftForm';
 import type { Recipients, RecipientSite } from './useRecipients';
@@ -51,12 +48,9 @@ export interface DraftActions {
 
 const CONFLICT_STATUS = 409;
 
-export function useDraftActions(
-  draftForm: DraftForm,
-  recipients: Recipients,
-  refetchDraft: () => Promise<DraftDetail | undefined>,
-): DraftActions {
+export function useDraftActions(draftForm: DraftForm, recipients: Recipients): DraftActions {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { form, draft } = draftForm;
   const { id, version } = draft;
   const [editDraft] = useEditDraftMutation();
@@ -77,7 +71,9 @@ export function useDraftActions(
       else showToast('error', getErrorMessage(error));
       return;
     }
-    const latestDraft = await refetchDraft();
+    const { data: latestDraft } = await dispatch(
+      draftsApi.endpoints.getDraft.initiate(id, { subscribe: false, forceRefetch: true }),
+    );
     setOpenSheet(null);
     // A draft that is no longer open has its own screen state.
     if (latestDraft && !isDraftStatus(latestDraft.status)) return;

@@ -78,6 +78,7 @@ export function useDraftForm(latestDraft: DraftDetail): DraftForm {
   }
 
   function acceptOwnChange(result: Draft): void {
+    setVersionChange(null);
     // A larger step means that someone else's change came first, which the lead has not seen.
     setPinnedDraft(draft =>
       result.version === draft.version + 1 ? { ...draft, ...result } : draft,
