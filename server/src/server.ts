@@ -50,13 +50,13 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   registerRoutes(app, handlers, authenticator.authenticateToken);
   for (const plugin of pagesPlugins) await app.register(plugin);
 
-  const url = await listenOnAddress(app, config);
   const workers = await startJobWorkers({
     databaseUrl: config.DATABASE_URL,
     db,
     logger,
     jobHandlers,
   });
+  const url = await listenOnAddress(app, config);
 
   async function close(): Promise<void> {
     // The HTTP server waits for its WebSockets, and running jobs still emit to them.

@@ -89,5 +89,3 @@ export async function createCluster() {
     },
   };
 }
-
-export type Cluster = Awaited<ReturnType<typeof createCluster>>;

@@ -3,6 +3,7 @@ import { waitUntil } from '@frostcall/dev/testing/wait-until';
 import { expect, test } from 'vitest';
 import { createCluster } from './cluster';
 import { startDatabaseProxy } from './database-proxy';
+import { lockTable, waitForBlockedQuery } from './table-locks';
 
 const DROP_COUNT = 20;
 const CONCURRENT_REQUEST_COUNT = 12;
@@ -91,3 +92,28 @@ test('a member who was deactivated during an outage is disconnected after it', a
 
   await expect.poll(() => socket.disconnected, { timeout: 30_000 }).toBe(true);
 });
+
+test(
+  'a job that was running when the connections dropped is completed',
+  { timeout: 120_000 },
+  async () => {
+    const { proxy, server, lead, db, insertDraft, webhooks, countActiveJobs } =
+      await startProcessBehindProxy();
+    const unlockTable = await lockTable(db, 'deliveries');
+    await lead
+      .getClient(server)
+      .approveDraft({ params: await insertDraft(), body: { version: 1 } });
+    await waitForBlockedQuery(db);
+
+    proxy.startOutage();
+    await unlockTable();
+    await waitUntil(async () => (await getStatus(lead.getClient(server).listAlerts())) === 503);
+    proxy.endOutage();
+    await waitUntil(
+      async () => webhooks.posts.length > 0 && (await countActiveJobs()) === 0,
+      60_000,
+    );
+
+    expect(webhooks.posts).toHaveLength(1);
+  },
+);

@@ -1,26 +1,11 @@
 import { waitUntil } from '@frostcall/dev/testing/wait-until';
-import { expect, onTestFinished, test } from 'vitest';
-import { CHANNEL_ADDRESS, createCluster, SLACK_URL, type Cluster } from './cluster';
+import { expect, test } from 'vitest';
+import { attemptDeliveryJob } from '../../src/modules/delivery/attempt-delivery';
+import { CHANNEL_ADDRESS, createCluster, SLACK_URL } from './cluster';
+import { lockTable, waitForBlockedQuery } from './table-locks';
 
 const RECOVERY_TIMEOUT_MS = 60_000;
 const TEST_TIMEOUT_MS = 180_000;
-
-/** Blocks every write to `tableName` until the returned function is called. */
-async function lockTable({ db }: Cluster, tableName: string) {
-  const client = await db.$client.connect();
-  onTestFinished(() => client.release(true));
-  await client.query(`begin; lock table ${tableName} in share mode`);
-  return () => client.query('rollback');
-}
-
-function waitForBlockedQuery({ db }: Cluster) {
-  return waitUntil(async () => {
-    const { rowCount } = await db.$client.query(
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-    );
-    return rowCount;
-  });
-}
 
 test(
   'an alert is delivered once after SIGKILL between approval and delivery',
@@ -28,11 +13,11 @@ test(
   async () => {
     const cluster = await createCluster();
     const server = await cluster.startProcess();
-    const unlockTable = await lockTable(cluster, 'deliveries');
+    const unlockTable = await lockTable(cluster.db, 'deliveries');
     await cluster.lead
       .getClient(server)
       .approveDraft({ params: await cluster.insertDraft(), body: { version: 1 } });
-    await waitForBlockedQuery(cluster);
+    await waitForBlockedQuery(cluster.db);
 
     await server.stop('SIGKILL');
     await unlockTable();
@@ -56,7 +41,8 @@ test(
       .approveDraft({ params: await cluster.insertDraft(), body: { version: 1 } });
     await waitUntil(
       async () =>
-        cluster.webhooks.posts.length > 0 && (await cluster.countActiveJobs('deliver%')) === 1,
+        cluster.webhooks.posts.length > 0 &&
+        (await cluster.countActiveJobs(attemptDeliveryJob.name)) === 1,
     );
 
     await server.stop('SIGKILL');
@@ -72,9 +58,9 @@ test('SIGTERM lets an in-flight request finish', async () => {
   const cluster = await createCluster();
   const server = await cluster.startProcess();
   const draft = await cluster.insertDraft();
-  const unlockTable = await lockTable(cluster, 'audit_events');
+  const unlockTable = await lockTable(cluster.db, 'audit_events');
   const response = cluster.lead.getClient(server).holdDraft({ params: draft });
-  await waitForBlockedQuery(cluster);
+  await waitForBlockedQuery(cluster.db);
 
   const exitCode = server.stop('SIGTERM');
   await waitUntil(() =>
@@ -92,11 +78,11 @@ test('SIGTERM lets an in-flight request finish', async () => {
 test('SIGTERM lets an in-flight job finish', async () => {
   const cluster = await createCluster();
   const server = await cluster.startProcess();
-  const unlockTable = await lockTable(cluster, 'deliveries');
+  const unlockTable = await lockTable(cluster.db, 'deliveries');
   await cluster.lead
     .getClient(server)
     .approveDraft({ params: await cluster.insertDraft(), body: { version: 1 } });
-  await waitForBlockedQuery(cluster);
+  await waitForBlockedQuery(cluster.db);
 
   const exitCode = server.stop('SIGTERM');
   await waitUntil(() =>
