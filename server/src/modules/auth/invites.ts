@@ -34,7 +34,7 @@ export async function replaceInvites(
     .where(sql`${memberships.id} = any(${ids})`);
   const { rows } = await transaction.execute<{ id: string }>(sql`
     insert into ${invites} (membership_id) select distinct unnest(${ids})
-    on conflict (membership_id) do update set id = excluded.id, accepted_at = null
+    on conflict (membership_id) do update set id = excluded.id, emailed_at = null, accepted_at = null
     returning id`);
   return rows.map(row => row.id);
 }
@@ -59,7 +59,7 @@ export function buildInviteUrl(config: Config, inviteId: string): string {
 
 /** Sends nothing when the invite was replaced, revoked or accepted in the meantime. */
 export async function sendInviteEmail(
-  { config, db, mailer }: Pick<Context, 'config' | 'db' | 'mailer'>,
+  { config, db, clock, mailer }: Pick<Context, 'config' | 'db' | 'clock' | 'mailer'>,
   inviteId: string,
 ): Promise<void> {
   const [invite] = await db
@@ -86,4 +86,5 @@ export async function sendInviteEmail(
     action: { label: 'Accept invite', url: buildInviteUrl(config, inviteId) },
     footnote: `This link works once and expires in ${INVITE_LIFETIME_DAYS} days. Don't forward it. If you weren't expecting it, you can ignore this email.`,
   });
+  await db.update(invites).set({ emailedAt: clock.now() }).where(eq(invites.id, inviteId));
 }

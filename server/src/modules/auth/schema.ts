@@ -28,6 +28,8 @@ export const invites = pgTable('invites', {
     .notNull()
     .unique()
     .references(() => memberships.id, { onDelete: 'cascade' }),
+  /** When the mail server accepted the email. */
+  emailedAt: createTimestampColumn(),
   acceptedAt: createTimestampColumn(),
 });
 
