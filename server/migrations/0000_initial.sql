@@ -66,6 +66,7 @@ CREATE TABLE "audit_events" (
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"membership_id" uuid NOT NULL,
+	"emailed_at" timestamp (3) with time zone,
 	"accepted_at" timestamp (3) with time zone,
 	CONSTRAINT "invites_membershipId_unique" UNIQUE("membership_id")
 );
