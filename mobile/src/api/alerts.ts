@@ -6,20 +6,34 @@ import {
   type SentAlertDetail,
 } from '@frostcall/contract';
 import { api, cursorPagination } from './api';
+import type { RequestError } from './request-error';
+
+export interface FeedFilter {
+  siteId?: string;
+}
 
 export const alertsApi = api.injectEndpoints({
   endpoints: build => ({
-    listAlerts: build.infiniteQuery<Page<SentAlert>, { siteId?: string }, string>({
+    listAlerts: build.infiniteQuery<Page<SentAlert>, FeedFilter, string>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg, pageParam }) =>
         buildRequest(routes.listAlerts, { query: { ...queryArg, cursor: pageParam } }),
+      // Parsing keeps a captive portal's page from replacing the cached alerts.
+      responseSchema: routes.listAlerts.response,
+      catchSchemaFailure: toSchemaFailureError,
       providesTags: ['Alert'],
     }),
     getAlert: build.query<SentAlertDetail, string>({
       query: id => buildRequest(routes.getAlert, { params: { id } }),
+      responseSchema: routes.getAlert.response,
+      catchSchemaFailure: toSchemaFailureError,
       providesTags: ['Alert'],
     }),
   }),
 });
+
+function toSchemaFailureError({ message }: Error): RequestError {
+  return { code: 'service_unavailable', status: 200, message };
+}
 
 export const { useListAlertsInfiniteQuery, useGetAlertQuery } = alertsApi;

@@ -1,21 +1,25 @@
-import type { SocketEventName } from '@frostcall/contract';
+import type { SentAlert, SocketEventName } from '@frostcall/contract';
 import { useEffect } from 'react';
 import { useGetAccountQuery } from '../api/account';
 import { api, TAG_TYPES, type TagType } from '../api/api';
 import { useRuntime } from '../runtime/runtime';
+import { receiveAlert, refetchAlert } from '../store/alert-thunks';
 import { useIsForeground, useIsOnline } from './useIsOnline';
+import { useOfficialTextPrefetch } from './useOfficialTextPrefetch';
 
 /** Events that arrive within this interval share one refetch. */
 const REFETCH_INTERVAL_MS = 1000;
 
 const STALE_TAGS: Record<SocketEventName, readonly TagType[]> = {
-  'alert:sent': ['Alert', 'Map', 'Draft'],
-  'alert:updated': ['Alert'],
+  // The handlers below update the feed for these two events.
+  'alert:sent': ['Map', 'Draft'],
+  'alert:updated': [],
   'draft:new': ['Draft'],
   'draft:updated': ['Draft'],
   'checkin:updated': ['Dashboard'],
   'help:updated': ['HelpRequest', 'Dashboard'],
   'delivery:updated': ['Delivery'],
+  'map:updated': ['Map'],
   push: [],
   resync: TAG_TYPES,
 };
@@ -27,6 +31,16 @@ export function useLiveUpdates(): void {
   const isForeground = useIsForeground();
   // The role and sites can change while the user is signed in.
   useGetAccountQuery();
+  useOfficialTextPrefetch();
+
+  useEffect(() => {
+    const { socket } = socketClient;
+    const handleSent = (alert: SentAlert): void => store.dispatch(receiveAlert(alert));
+    const handleUpdated = ({ alertId }: { alertId: string }): void =>
+      void store.dispatch(refetchAlert(alertId));
+    socket.on('alert:sent', handleSent).on('alert:updated', handleUpdated);
+    return () => void socket.off('alert:sent', handleSent).off('alert:updated', handleUpdated);
+  }, [socketClient, store]);
 
   useEffect(() => {
     const { socket } = socketClient;

@@ -1,58 +1,84 @@
 import {
-  combineSlices,
+  combineReducers,
   configureStore,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
 import { api } from '../api/api';
 import type { ApiClient } from '../api/api-client';
 import type { TokenStore } from '../api/token-store';
-import type { DeviceServices } from '../device/device-services';
+import type { DeviceServices, KeyValueStorage } from '../device/device-services';
+import { alertCacheMiddleware } from './alert-cache-middleware';
 import { notificationsSlice } from './notifications-slice';
+import { offlineCacheSchema, offlineCacheSlice } from './offline-cache-slice';
 import { outboxSlice } from './outbox-slice';
+import {
+  createMonitoredStorage,
+  createPersistedReducer,
+  storedOutboxSchema,
+  storedRootSchema,
+} from './persistence';
 import { sessionSlice } from './session-slice';
 import { settingsSlice } from './settings-slice';
+import { storageSlice, writeEnded } from './storage-slice';
 
-export interface ThunkDependencies {
+interface StoreDependencies {
   apiClient: ApiClient;
   tokenStore: TokenStore;
   device: DeviceServices;
-  /** Resolves when the current state has been written to storage. */
+  /** Resolves when the write of the current state to storage has ended. */
   flushState: () => Promise<void>;
 }
 
-const rootReducer = combineSlices(
-  api,
-  sessionSlice,
-  settingsSlice,
-  outboxSlice,
-  notificationsSlice,
-);
+export interface ThunkDependencies extends StoreDependencies {
+  /** The outbox's attempts in progress, by item id. */
+  pendingSends: Map<string, Promise<void>>;
+}
+
+/** The outbox and the offline cache each have a storage key, so a corrupt one spares the others. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
+function createRootReducer(storage: KeyValueStorage) {
+  const reducer = combineReducers({
+    api: api.reducer,
+    session: sessionSlice.reducer,
+    settings: settingsSlice.reducer,
+    notifications: notificationsSlice.reducer,
+    storage: storageSlice.reducer,
+    outbox: createPersistedReducer(outboxSlice.reducer, {
+      key: 'outbox',
+      schema: storedOutboxSchema,
+      storage,
+    }),
+    offlineCache: createPersistedReducer(offlineCacheSlice.reducer, {
+      key: 'offline-cache',
+      schema: offlineCacheSchema,
+      storage,
+    }),
+  });
+  return createPersistedReducer(reducer, { key: 'frostcall', schema: storedRootSchema, storage });
+}
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- AppStore is inferred from it.
-export function createStore(dependencies: ThunkDependencies) {
-  const persistConfig = {
-    key: 'frostcall',
-    version: 1,
-    storage: dependencies.device.storage,
-    whitelist: ['session', 'settings', 'outbox', 'notifications'],
-    // With a timeout, slow storage would be treated as empty and then overwritten.
-    timeout: 0,
-  };
-  return configureStore({
-    reducer: persistReducer<RootState>(persistConfig, rootReducer),
+export function createStore(dependencies: StoreDependencies) {
+  const storage: KeyValueStorage = createMonitoredStorage(
+    dependencies.device.storage,
+    result => void store.dispatch(writeEnded(result)),
+  );
+  const extraArgument: ThunkDependencies = { ...dependencies, pendingSends: new Map() };
+  const store = configureStore({
+    reducer: createRootReducer(storage),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: dependencies },
+        thunk: { extraArgument },
         // These development checks walk the whole cache on every action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware),
+      }).concat(alertCacheMiddleware, api.middleware),
   });
+  return store;
 }
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppStore = ReturnType<typeof createStore>;
 export type AppDispatch = AppStore['dispatch'];
 export type AppThunk<Result = void> = ThunkAction<

@@ -9,7 +9,9 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { SeverityBadge } from './SeverityBadge';
 
-function formatPhase(alert: SentAlert, now: Date): string {
+type SummarizedAlert = Omit<SentAlert, 'body' | 'checkIn'>;
+
+function formatPhase(alert: SummarizedAlert, now: Date): string {
   const phase = getAlertPhase(alert, now);
   if (phase === 'replaced') return t('alerts.phase.replaced');
   if (alert.kind === 'all_clear') return t('alerts.phase.allClear');
@@ -19,7 +21,7 @@ function formatPhase(alert: SentAlert, now: Date): string {
 }
 
 /** The top of an alert's card: severity, age, title, site and time line. */
-export function AlertSummary({ alert }: { alert: SentAlert }): ReactElement {
+export function AlertSummary({ alert }: { alert: SummarizedAlert }): ReactElement {
   const now = useNow();
   return (
     <View style={styles.summary}>

@@ -1,1 +1,17 @@
-export const issueReportStrings = {} as const;
+export const issueReportStrings = {
+  title: 'Report a problem',
+  intro: "This goes to Frostcall, not to your safety team. Don't use it to ask for help.",
+  category: 'What is it about?',
+  categories: { delivery: 'Alert delivery', login: 'Signing in', map: 'Map', other: 'Other' },
+  description: 'What happened?',
+  descriptionPlaceholder: 'What you did, what you expected and what you saw',
+  appVersion: 'App version {{version}} is attached.',
+  submit: 'Send report',
+  sentTitle: 'Report sent',
+  sentMessage: 'Thank you. The Frostcall team has your report.',
+  sendingTitle: 'Sending your report',
+  sendingMessage: 'You can leave this screen. It keeps sending.',
+  queuedTitle: 'Report queued',
+  queuedMessage: 'It sends as soon as you have a connection.',
+  rejectedTitle: "Your report wasn't accepted.",
+} as const;
