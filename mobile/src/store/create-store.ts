@@ -9,6 +9,7 @@ import type { ApiClient } from '../api/api-client';
 import type { TokenStore } from '../api/token-store';
 import type { DeviceServices, KeyValueStorage } from '../device/device-services';
 import { alertCacheMiddleware } from './alert-cache-middleware';
+import { mapSlice } from './map-slice';
 import { notificationsSlice } from './notifications-slice';
 import { offlineCacheSchema, offlineCacheSlice } from './offline-cache-slice';
 import { outboxSlice } from './outbox-slice';
@@ -43,6 +44,7 @@ function createRootReducer(storage: KeyValueStorage) {
     session: sessionSlice.reducer,
     settings: settingsSlice.reducer,
     notifications: notificationsSlice.reducer,
+    map: mapSlice.reducer,
     storage: storageSlice.reducer,
     outbox: createPersistedReducer(outboxSlice.reducer, {
       key: 'outbox',

@@ -1,4 +1,4 @@
-import { getAlertPhase, type SentAlert } from '@frostcall/contract';
+import { getAlertPhase, type MapAlert, type SentAlert } from '@frostcall/contract';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { SeverityBadge } from './SeverityBadge';
 
-type SummarizedAlert = Omit<SentAlert, 'body' | 'checkIn'>;
+type SummarizedAlert = SentAlert | MapAlert;
 
 function formatPhase(alert: SummarizedAlert, now: Date): string {
   const phase = getAlertPhase(alert, now);
