@@ -28,7 +28,7 @@ const lightColors = {
   muted: '#F1F5F9',
   text: '#0F172A',
   secondary: '#475569',
-  caption: '#64748B',
+  caption: '#5F6F86',
   border: '#E2E8F0',
   inputBorder: '#94A3B8',
   track: '#CBD5E1',

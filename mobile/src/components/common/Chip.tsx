@@ -38,7 +38,11 @@ export function Chip({
       disabled={disabled}
       onPress={onPress}
       hitSlop={{ top: 5, bottom: 5 }}
-      style={[styles.chip, isSelected && (isCheckbox ? styles.checked : styles.selected)]}
+      style={[
+        styles.chip,
+        isCheckbox && styles.checkbox,
+        isSelected && (isCheckbox ? styles.checked : styles.selected),
+      ]}
     >
       {iconName && <Icon name={iconName} size={16} color={color} />}
       <Text
@@ -84,6 +88,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  checkbox: { paddingHorizontal: 11, gap: spacing.xs },
   selected: { backgroundColor: colors.primaryFill, borderColor: colors.primaryFill },
   checked: { backgroundColor: tones.primary.tint, borderColor: tones.primary.tint },
   label: { flexShrink: 1 },
