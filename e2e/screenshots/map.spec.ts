@@ -68,6 +68,15 @@ captureMapScene('map-dark-style', addTwoStorms, page =>
   page.getByRole('radio', { name: 'Dark' }).click(),
 );
 captureMapScene('map-pin-selected', addTwoStorms, page => clickButton(page, 'Erie Depot, site'));
+captureMapScene('map-area-selected', addTwoStorms, async page => {
+  await page.mouse.move(40, 200);
+  await page.mouse.wheel(0, -200);
+  await page.mouse.down();
+  await page.mouse.move(90, 170, { steps: 4 });
+  await page.mouse.up();
+  const box = (await page.getByTestId('storm-area').first().boundingBox())!;
+  await page.mouse.click(box.x + box.width * 0.1, box.y + box.height * 0.95);
+});
 captureMapScene('map-legend', addTwoStorms, page => clickButton(page, 'Open the legend'));
 captureMapScene('map-centered', addTwoStorms, page => clickButton(page, 'Center on me'));
 captureMapScene('map-location-blocked', addTwoStorms, async page => {

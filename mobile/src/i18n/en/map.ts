@@ -40,7 +40,7 @@ export const mapStrings = {
     openAlert: 'Opens the alert',
     siteHasNoAlerts: 'No active alerts',
     noAlertsTitle: 'No active alerts',
-    noAlertsMessage: 'Storm areas appear here when your safety team sends an alert.',
+    noAlertsMessage: 'Storms appear here once your safety team sends an alert.',
     loading: 'Loading alerts',
     loadFailed: "Couldn't load alerts",
   },

@@ -152,6 +152,16 @@ test("an alert over 600 zones stays within the limits and keeps the site's own z
   expect(areas.map(area => area.id)).toContain('TXZ599');
 });
 
+test("the map carries no alert's body", async () => {
+  const { employee, site } = await server.createOrganization();
+  await sendStorm(site, {});
+
+  const [alert] = (await employee.getMap()).alerts;
+
+  expect(alert).toHaveProperty('title');
+  expect(alert).not.toHaveProperty('body');
+});
+
 test('the alert feed carries no geometry', async () => {
   const { employee, site } = await server.createOrganization();
   await sendStorm(site, { areaPolygon });

@@ -58,7 +58,6 @@ export async function listAreas(
   sourceEventIds: string[],
   siteZoneCodes: Set<string>,
 ): Promise<MapArea[]> {
-  if (sourceEventIds.length === 0) return [];
   const references = await listAreaReferences(db, sourceEventIds, siteZoneCodes);
   const isReferenced = inArray(
     zoneOutlines.zoneCode,

@@ -74,3 +74,14 @@ test('a simplified coastline uses most of its point limit', () => {
   expect(countPoints(area)).toBeGreaterThan(100);
   expect(countPoints(area)).toBeLessThanOrEqual(400);
 });
+
+test('a sawtooth edge of 90,000 points is simplified', () => {
+  const edge = Array.from({ length: 90_000 }, (_, index) => [index / 20_000, (index % 2) * 0.02]);
+
+  const area = simplifyArea(
+    { type: 'Polygon', coordinates: [[...edge, [4.5, -2], [0, -2]]] },
+    1200,
+  )!;
+
+  expect(countPoints(area)).toBeLessThanOrEqual(1200);
+});

@@ -14,6 +14,8 @@ const MIN_POINTS_PER_POLYGON = 10;
 /** The first tolerance, as a fraction of the largest polygon's extent. */
 const INITIAL_TOLERANCE_RATIO = 0.001;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
+/** Douglas-Peucker takes quadratic time and linear stack depth on a jagged line, so rings are split. */
+const SEGMENT_LENGTH = 500;
 /** Four decimals, about 11 m. */
 const COORDINATE_PRECISION = 10_000;
 
@@ -59,13 +61,17 @@ function removeDegenerateRings(polygons: Polygons): Polygons {
     .map(rings => rings.filter(ring => ring.length >= MIN_RING_POINT_COUNT));
 }
 
-function simplifyPolygons(polygons: Polygons, tolerance: number): Polygons {
-  // Rings are simplified as lines because Turf throws on a polygon with a degenerate ring.
-  return removeDegenerateRings(
-    polygons.map(
-      coordinates => simplify({ type: 'MultiLineString', coordinates }, { tolerance }).coordinates,
-    ),
+function simplifyRing(ring: Ring, tolerance: number): Ring {
+  const segments = Array.from(
+    { length: Math.ceil((ring.length - 1) / SEGMENT_LENGTH) },
+    (_, index) => ring.slice(index * SEGMENT_LENGTH, (index + 1) * SEGMENT_LENGTH + 1),
   );
+  // The segments are lines because Turf throws on a polygon with a degenerate ring.
+  const { coordinates } = simplify(
+    { type: 'MultiLineString', coordinates: segments },
+    { tolerance },
+  );
+  return coordinates.flatMap((segment, index) => (index === 0 ? segment : segment.slice(1)));
 }
 
 /**
@@ -83,7 +89,9 @@ export function simplifyArea(geometry: Geometry, pointLimit: number): AreaGeomet
   let coordinates = largestPolygons.map(({ rings }) => rings);
   let tolerance = (largestPolygons[0]?.extent ?? 0) * INITIAL_TOLERANCE_RATIO;
   do {
-    coordinates = simplifyPolygons(coordinates, tolerance);
+    coordinates = removeDegenerateRings(
+      coordinates.map(rings => rings.map(ring => simplifyRing(ring, tolerance))),
+    );
     tolerance *= TOLERANCE_GROWTH_FACTOR;
   } while (countPoints({ coordinates }) > pointLimit);
 
