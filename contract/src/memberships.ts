@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { createTextSchema, emailSchema, idParamsSchema, idSchema, timestampSchema } from './fields';
 import { LIMITS } from './limits';
 import { createPageSchema, pageQuerySchema } from './pagination';
+import { importErrorStatuses, importRoutes } from './people-import';
+import { roleSchema } from './role';
 import type { Route, RouteTable } from './route';
 
-export const roleSchema = z.enum(['employee', 'lead']);
-export type Role = z.infer<typeof roleSchema>;
+export * from './people-import';
+export * from './role';
 
 export const membershipStatusSchema = z.enum(['invited', 'active', 'deactivated']);
 export type MembershipStatus = z.infer<typeof membershipStatusSchema>;
@@ -79,6 +81,7 @@ export const membershipErrorStatuses = {
   last_lead: 409,
   active_elsewhere: 409,
   invite_not_pending: 409,
+  ...importErrorStatuses,
 } as const;
 
 const personAction = { access: 'lead', params: idParamsSchema } satisfies Partial<Route>;
@@ -128,6 +131,7 @@ export const membershipRoutes = {
     path: '/people/:id',
     summary: 'Revoke an invite that was never accepted, and remove the person',
   },
+  ...importRoutes,
   getSetupStatus: {
     method: 'GET',
     path: '/setup-status',

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { EVENT_TYPES } from './event-types';
-import { idParamsSchema, idSchema, nameSchema } from './fields';
+import { createTextSchema, idParamsSchema, idSchema, nameSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import type { Route, RouteTable } from './route';
 import { ratedSeveritySchema } from './severity';
 
 export const MAX_ZONE_CODE_COUNT = 50;
+const MAX_EVENT_TYPE_COUNT = 200;
+const MAX_EVENT_NAME_LENGTH = 100;
 
 export const weatherRuleSchema = z.object({
   id: idSchema,
@@ -17,10 +18,11 @@ export const weatherRuleSchema = z.object({
 export type WeatherRule = z.infer<typeof weatherRuleSchema>;
 
 export const weatherRuleInputSchema = z.object({
+  /** Names as the source writes them. The app offers those in `EVENT_TYPES`. */
   eventTypes: z
-    .array(z.enum(EVENT_TYPES.map(eventType => eventType.name)))
+    .array(createTextSchema(MAX_EVENT_NAME_LENGTH).min(1))
     .min(1)
-    .max(EVENT_TYPES.length),
+    .max(MAX_EVENT_TYPE_COUNT),
   minSeverity: ratedSeveritySchema,
   autoDraft: z.boolean(),
 });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   INVITE_LIFETIME_DAYS,
+  type ImportProgress,
+  type ImportRow,
   type membershipRoutes,
   type Person,
   type SetupStatus,
@@ -11,6 +13,9 @@ import { getRecord, paginateItems, type StubModule } from '../stub-module';
 interface MembershipRecords {
   people: Map<string, Person>;
   setupStatus: SetupStatus;
+  /** The result of importing any file. */
+  importRows: ImportRow[];
+  importProgress: ImportProgress;
 }
 
 export function buildPerson(values: Partial<Person> = {}): Person {
@@ -47,8 +52,21 @@ export function buildInvitee(values: Partial<Person> = {}): Person {
   });
 }
 
+export function buildImportRow(lineNumber: number, values: Partial<ImportRow> = {}): ImportRow {
+  return {
+    lineNumber,
+    email: `driver${lineNumber}@lakeside.example`,
+    role: 'employee',
+    siteIds: [STUB_SITE_ID],
+    importStatus: 'invited',
+    ...values,
+  };
+}
+
 export function createMembershipStub(): StubModule<typeof membershipRoutes, MembershipRecords> {
   const people = new Map<string, Person>();
+  const importRows: ImportRow[] = [];
+  const importProgress = { unsentInviteCount: 0 };
   const setupStatus = {
     siteCount: 1,
     personCount: 214,
@@ -59,7 +77,7 @@ export function createMembershipStub(): StubModule<typeof membershipRoutes, Memb
   };
 
   return {
-    records: { people, setupStatus },
+    records: { people, setupStatus, importRows, importProgress },
     handlers: {
       listPeople({ query }) {
         const { search = '', role, status } = query;
@@ -80,6 +98,11 @@ export function createMembershipStub(): StubModule<typeof membershipRoutes, Memb
       updatePerson: ({ params, body }) => Object.assign(getRecord(people, params.id), body),
       resendInvite: ({ params }) => Object.assign(getRecord(people, params.id), buildInviteTimes()),
       revokeInvite: ({ params }) => void people.delete(params.id),
+      importPeople: ({ query }) => ({
+        rows: importRows,
+        importedAt: query.dryRun ? null : getRelativeTime(0),
+      }),
+      getImportProgress: () => importProgress,
       getSetupStatus: () => setupStatus,
     },
   };

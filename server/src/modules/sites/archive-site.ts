@@ -7,6 +7,7 @@ import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
 import { helpRequests } from '../check-ins/schema';
 import { lockLeadScope } from '../memberships/lead-scope';
+import { lockSiteMatching } from './matching-lock';
 import { sites, weatherRules } from './schema';
 import { lockSite } from './select-site';
 
@@ -33,15 +34,23 @@ export async function archiveSite(
   const now = clock.now();
   const expiredDrafts = await db.transaction(async transaction => {
     await lockLeadScope(transaction, caller);
+    await lockSiteMatching(transaction, [id]);
     await lockSite(transaction, caller, id);
     await assertNoUnresolvedHelpRequest(transaction, id);
 
     await transaction.update(sites).set({ archivedAt: now }).where(eq(sites.id, id));
     await transaction.delete(weatherRules).where(eq(weatherRules.siteId, id));
+    // Every writer of several drafts locks them in id order, which prevents a deadlock.
+    const draftIds = transaction
+      .select({ id: alerts.id })
+      .from(alerts)
+      .where(and(eq(alerts.siteId, id), inArray(alerts.status, DRAFT_STATUSES)))
+      .orderBy(alerts.id)
+      .for('update');
     const drafts = await transaction
       .update(alerts)
       .set({ status: 'expired', version: sql`${alerts.version} + 1` })
-      .where(and(eq(alerts.siteId, id), inArray(alerts.status, DRAFT_STATUSES)))
+      .where(inArray(alerts.id, draftIds))
       .returning({ draftId: alerts.id, siteId: alerts.siteId });
     await recordAuditEvents(
       transaction,

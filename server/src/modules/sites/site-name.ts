@@ -8,7 +8,7 @@ export function normalizeSiteName(name: string): string {
     .replace(/[\p{Mark}\p{Cf}]/gu, '')
     .toLowerCase()
     .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
+    .replace(/["“”]/g, '')
     .replace(/\p{Dash}/gu, '-')
     .replace(/\s+/g, ' ')
     .replace(/ ?([,;|]) ?/g, '$1')

@@ -31,5 +31,13 @@ export const membershipCases: AccessCases<typeof membershipRoutes> = {
   }),
   resendInvite: createInviteeCase,
   revokeInvite: createInviteeCase,
+  importPeople: ({ site }) => ({
+    input: { body: Buffer.from(`email,site\nana@example.com,${site.name.toUpperCase()}`) },
+    outsiderResult: 'success',
+  }),
+  getImportProgress: () => ({
+    input: { query: { importedAt: new Date().toISOString() } },
+    outsiderResult: 'success',
+  }),
   getSetupStatus: () => ({ input: {}, outsiderResult: 'success' }),
 };
