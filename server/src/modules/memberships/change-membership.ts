@@ -14,9 +14,9 @@ import { issueInvites } from '../auth/invites';
 import { revokeMembershipSessions } from '../auth/sessions';
 import {
   assertHoldsAllSites,
-  assertHoldsSite,
   isMemberInScope,
   lockLeadScope,
+  toGrantedSiteIds,
   type LeadScope,
 } from './lead-scope';
 import { memberships, type MembershipRow } from './schema';
@@ -53,8 +53,10 @@ function resolveSiteIds(
 ): string[] {
   const currentIds = new Set(member.siteIds);
   const requestedIds = new Set(requestedSiteIds);
-  const addedIds = [...requestedIds].filter(id => !currentIds.has(id));
-  for (const id of addedIds) assertHoldsSite(scope, id);
+  const addedIds = toGrantedSiteIds(
+    scope,
+    requestedSiteIds.filter(id => !currentIds.has(id)),
+  );
   const keptIds = member.siteIds.filter(id => requestedIds.has(id) || !scope.heldSiteIds.has(id));
   return [...keptIds, ...addedIds];
 }

@@ -6,7 +6,7 @@ import { getOnlyRow } from '../../infrastructure/db/rows';
 import type { Caller } from '../auth/caller';
 import { issueInvites } from '../auth/invites';
 import { applyMembershipChange, lockMembership } from './change-membership';
-import { assertHoldsAllSites, assertHoldsSite, lockLeadScope, type LeadScope } from './lead-scope';
+import { assertHoldsAllSites, lockLeadScope, toGrantedSiteIds, type LeadScope } from './lead-scope';
 import { memberships, type MembershipRow } from './schema';
 import { getChangedPerson } from './select-people';
 
@@ -53,13 +53,9 @@ export async function invitePerson(
   const now = clock.now();
   const { person, changedUserIds } = await db.transaction(async transaction => {
     const scope = await lockLeadScope(transaction, caller);
-    // A lead's own `siteIds` include archived sites, which are not granted.
-    const siteIds = [...new Set(input.siteIds)].filter(
-      id => scope.siteNames.has(id) || !caller.siteIds.includes(id),
-    );
+    const siteIds = toGrantedSiteIds(scope, input.siteIds);
     if (siteIds.length === 0)
       throw new ApiError('not_found', 'body.siteIds: every site is archived');
-    for (const siteId of siteIds) assertHoldsSite(scope, siteId);
     const invite = { ...input, siteIds };
 
     const [member] = await transaction

@@ -6,12 +6,14 @@ import { organizations } from '../organizations/schema';
 import { sites } from '../sites/schema';
 import { memberships } from './schema';
 
-/** What a lead may manage. Archived sites appear in neither collection. */
+/** What a lead may manage. */
 export interface LeadScope {
   orgId: string;
-  /** Every site of the organization, by id. */
+  /** Every unarchived site of the organization, by id. */
   siteNames: Map<string, string>;
   heldSiteIds: Set<string>;
+  /** The rest of the lead's own `siteIds`. */
+  archivedSiteIds: Set<string>;
 }
 
 export async function loadLeadScope(
@@ -23,7 +25,12 @@ export async function loadLeadScope(
     .from(sites)
     .where(and(eq(sites.orgId, orgId), isNull(sites.archivedAt)));
   const siteNames = new Map(rows.map(site => [site.id, site.name]));
-  return { orgId, siteNames, heldSiteIds: new Set(siteIds.filter(id => siteNames.has(id))) };
+  return {
+    orgId,
+    siteNames,
+    heldSiteIds: new Set(siteIds.filter(id => siteNames.has(id))),
+    archivedSiteIds: new Set(siteIds.filter(id => !siteNames.has(id))),
+  };
 }
 
 /**
@@ -69,6 +76,10 @@ export function assertHoldsAllSites(scope: LeadScope, siteIds: string[]): void {
   }
 }
 
-export function assertHoldsSite(scope: LeadScope, siteId: string): void {
-  if (!scope.heldSiteIds.has(siteId)) throw new ApiError('not_found', `Site ${siteId} not found`);
+/** Drops repeats and the lead's archived sites. Throws a 404 for a site that the lead does not hold. */
+export function toGrantedSiteIds(scope: LeadScope, siteIds: string[]): string[] {
+  const grantedIds = [...new Set(siteIds)].filter(id => !scope.archivedSiteIds.has(id));
+  const unknownId = grantedIds.find(id => !scope.heldSiteIds.has(id));
+  if (unknownId) throw new ApiError('not_found', `Site ${unknownId} not found`);
+  return grantedIds;
 }

@@ -1,6 +1,7 @@
 import { normalizeSiteName } from '../../sites/site-name';
 import type { LeadScope } from '../lead-scope';
 
+export type SiteScope = Pick<LeadScope, 'siteNames' | 'heldSiteIds'>;
 export type SiteMatch = { siteIds: string[] } | { unknownName: string };
 
 /** Splits before each separator, so that the parts can be joined again. */
@@ -12,7 +13,7 @@ function splitAtSeparators(text: string): string[] {
  * Returns the function that reads a cell's list of site names. A name can itself hold a separator,
  * as in "Buffalo, NY", so the longest run of parts that names a site wins.
  */
-export function createSiteMatcher(scope: LeadScope): (cell: string) => SiteMatch {
+export function createSiteMatcher(scope: SiteScope): (cell: string) => SiteMatch {
   const siteIdsByName = new Map<string, string>();
   let maxPartCount = 1;
   for (const [id, name] of scope.siteNames) {

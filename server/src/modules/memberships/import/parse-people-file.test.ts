@@ -15,7 +15,7 @@ const SITE_NAMES = {
   mill: 'Béliveau Mill',
 };
 const siteNames = new Map(Object.entries(SITE_NAMES));
-const scope = { orgId: 'org', siteNames, heldSiteIds: new Set(siteNames.keys()) };
+const scope = { siteNames, heldSiteIds: new Set(siteNames.keys()) };
 
 async function parseFile(file: string | Uint8Array) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file;

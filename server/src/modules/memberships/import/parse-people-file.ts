@@ -6,9 +6,8 @@ import {
   type ImportRow,
   type Role,
 } from '@frostcall/contract';
-import type { LeadScope } from '../lead-scope';
 import { isHeaderRow, parseHeader, type Header } from './header';
-import { createSiteMatcher, type SiteMatch } from './match-sites';
+import { createSiteMatcher, type SiteMatch, type SiteScope } from './match-sites';
 import { readCsvRows } from './read-csv';
 import { isZipFile, readXlsxRows } from './read-xlsx';
 import { createRowLimitError, hasContent, type TableRow } from './table';
@@ -120,7 +119,7 @@ export async function readTableRows(bytes: Uint8Array): Promise<TableRow[]> {
   return isZipFile(file) ? readXlsxRows(file) : readCsvRows(file);
 }
 
-export function parsePeopleTable(rows: TableRow[], scope: LeadScope): ParsedPeopleFile {
+export function parsePeopleTable(rows: TableRow[], scope: SiteScope): ParsedPeopleFile {
   if (rows.length === 0) throw new ApiError('import_no_people', 'The file is empty');
   const header = parseHeader(rows);
   // Paged reports repeat their header.
