@@ -63,6 +63,8 @@ export const weatherStatusSchema = z.object({
   /** The server's time, so that a feed's age does not depend on the device's clock. */
   checkedAt: timestampSchema,
   feeds: z.array(feedStatusSchema),
+  /** The caller's sites that were saved while the lookup was down, and lie outside NWS coverage. */
+  uncoveredSiteNames: z.array(z.string()),
 });
 export type WeatherStatus = z.infer<typeof weatherStatusSchema>;
 

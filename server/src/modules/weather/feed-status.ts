@@ -1,11 +1,13 @@
 import type { FeedStatus, WeatherSource, WeatherStatus } from '@frostcall/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
 import { getOnlyRow } from '../../infrastructure/db/rows';
-import type { Caller } from '../auth/caller';
+import { isInScope, type Caller } from '../auth/caller';
 import { organizations } from '../organizations/schema';
-import { feedStates } from './schema';
+import { sites } from '../sites/schema';
+import { isCurrentPointQuery } from './query-site';
+import { feedStates, pointQueries } from './schema';
 
 const STALE_AFTER_MS = 5 * 60_000;
 
@@ -35,7 +37,23 @@ export async function getWeatherStatus(context: Context, caller: Caller): Promis
   const { publicAlertsEnabled } = getOnlyRow(
     await db.select().from(organizations).where(eq(organizations.id, caller.orgId)),
   );
+  const uncoveredSites = await db
+    .select({ name: sites.name })
+    .from(sites)
+    .innerJoin(pointQueries, isCurrentPointQuery)
+    .where(
+      and(
+        isInScope(caller, { orgId: sites.orgId, siteId: sites.id }),
+        isNull(sites.archivedAt),
+        eq(pointQueries.isOutsideCoverage, true),
+      ),
+    )
+    .orderBy(sites.name);
   const now = clock.now();
   const sources = publicAlertsEnabled ? listPolledSources(context) : undefined;
-  return { checkedAt: now.toISOString(), feeds: await getFeedStatuses(db, now, sources) };
+  return {
+    checkedAt: now.toISOString(),
+    feeds: await getFeedStatuses(db, now, sources),
+    uncoveredSiteNames: uncoveredSites.map(site => site.name),
+  };
 }

@@ -8,7 +8,7 @@ import { ingestNwsFeatures } from './ingest-nws';
 import { matchSiteJob } from './match-jobs';
 import { fetchActiveFeatures, NwsStatusError } from './nws-client';
 import { feedStates, pointQueries, sourceEvents } from './schema';
-import { lookUpSiteLocation } from './site-location';
+import { lookUpSiteLocation, type SiteLocation } from './site-location';
 
 /** Bounds the requests of one poll interval, however many sites need a point query. */
 const SITE_COUNT_PER_RUN = 20;
@@ -36,15 +36,12 @@ interface QueriedSite {
   previousIds: string[] | null;
 }
 
-/** Repeats the lookup that was down when the site was saved. The codes that the lead typed stay. */
-async function fillSiteLocation(context: Context, site: QueriedSite): Promise<void> {
-  const location = await lookUpSiteLocation(context, site).catch((error: unknown) => {
-    if (!(error instanceof ApiError)) throw error;
-    context.logger.warn({ siteId: site.id }, 'Site is outside NWS coverage');
-    return null;
-  });
-  if (!location) return;
-
+/** The codes that the lead typed stay. Does nothing if the site has moved during the lookup. */
+async function saveSiteLocation(
+  context: Context,
+  site: QueriedSite,
+  location: SiteLocation,
+): Promise<void> {
   const addedZoneCodes = sql`array(select code from unnest(${sql.param(location.zoneCodes)}::text[]) as code where code <> all(${sites.zoneCodes}))`;
   await context.db.transaction(async transaction => {
     await transaction
@@ -57,6 +54,18 @@ async function fillSiteLocation(context: Context, site: QueriedSite): Promise<vo
       .where(and(eq(sites.id, site.id), eq(sites.lat, site.lat), eq(sites.lon, site.lon)));
     await enqueueJob(transaction, matchSiteJob, { siteId: site.id });
   });
+}
+
+/** Repeats the lookup that was down when the site was saved. Returns false for a point outside coverage. */
+async function retryLookup(context: Context, site: QueriedSite): Promise<boolean> {
+  try {
+    const location = await lookUpSiteLocation(context, site);
+    if (location) await saveSiteLocation(context, site, location);
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'outside_coverage') return false;
+    throw error;
+  }
 }
 
 /** Returns the ids of the alerts at the site's point, or null when the query failed. */
@@ -74,12 +83,18 @@ async function fetchPointEventIds(context: Context, site: QueriedSite): Promise<
 
 /** Returns false when the point query failed. The previous result then stays in place. */
 async function querySite(context: Context, site: QueriedSite): Promise<boolean> {
-  if (!site.timeZone) await fillSiteLocation(context, site);
-  const fetchedIds = await fetchPointEventIds(context, site);
+  const isOutsideCoverage = !site.timeZone && !(await retryLookup(context, site));
+  const fetchedIds = isOutsideCoverage ? [] : await fetchPointEventIds(context, site);
 
   const previousIds = site.previousIds ?? [];
   const sourceEventIds = fetchedIds ?? previousIds;
-  const values = { lat: site.lat, lon: site.lon, sourceEventIds, attemptedAt: context.clock.now() };
+  const values = {
+    lat: site.lat,
+    lon: site.lon,
+    sourceEventIds,
+    isOutsideCoverage,
+    attemptedAt: context.clock.now(),
+  };
   await context.db.transaction(async transaction => {
     await transaction
       .insert(pointQueries)
@@ -133,6 +148,7 @@ export async function queryUnlocatedSites(context: Context): Promise<void> {
       and(
         isNull(sites.archivedAt),
         eq(organizations.subscriptionActive, true),
+        sql`${pointQueries.isOutsideCoverage} is not true`,
         or(isNull(sites.timeZone), eq(sites.zoneCodes, []), exists(alertsWithoutArea)),
       ),
     )

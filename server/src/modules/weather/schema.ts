@@ -65,6 +65,8 @@ export const pointQueries = pgTable('point_queries', {
   lat: doublePrecision().notNull(),
   lon: doublePrecision().notNull(),
   sourceEventIds: text().array().notNull(),
+  /** The lookup, which was down when the site was saved, has since refused the point. */
+  isOutsideCoverage: boolean().notNull().default(false),
   attemptedAt: createTimestampColumn().notNull(),
 });
 
