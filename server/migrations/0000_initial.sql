@@ -241,6 +241,7 @@ CREATE TABLE "point_queries" (
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
 	"source_event_ids" text[] NOT NULL,
+	"is_outside_coverage" boolean DEFAULT false NOT NULL,
 	"attempted_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
