@@ -13,12 +13,13 @@ import { DiscardSheet } from './DiscardSheet';
 import { DraftSummary } from './DraftSummary';
 import { OfficialTextRow } from './OfficialTextRow';
 import { ChangedSitesNotice, OtherSites } from './OtherSites';
-import { OutdatedFooter, ReviewFooter } from './ReviewFooter';
+import { OutdatedFooter, ReviewFooter, SecondaryActions } from './ReviewFooter';
 import { SaveEditHeaderButton } from './SaveEditHeaderButton';
 import { SourceChangeNotice } from './SourceChangeNotice';
 import { TypedTextCard } from './TypedTextCard';
 import { useDraftActions } from './useDraftActions';
 import { useDraftForm } from './useDraftForm';
+import { useIsFooterCompact } from './useIsFooterCompact';
 import { includesVersion, useRecipients } from './useRecipients';
 
 interface DraftReviewProps {
@@ -31,6 +32,7 @@ export function DraftReview({ latestDraft, staleDataNotice }: DraftReviewProps):
   const draftForm = useDraftForm(latestDraft);
   const recipients = useRecipients(latestDraft, draftForm);
   const actions = useDraftActions(draftForm, recipients);
+  const isFooterCompact = useIsFooterCompact();
   const { draft, hasChanges, hasTextChanges, replacedTexts, versionChange } = draftForm;
 
   // The lead's own request also produces a new version or status, which can arrive before its response.
@@ -65,6 +67,7 @@ export function DraftReview({ latestDraft, staleDataNotice }: DraftReviewProps):
       message={t(`drafts.change.${replacedTexts.length > 0 ? 'textReplaced' : versionChange}`)}
     />
   );
+  const secondaryActions = <SecondaryActions draft={draft} actions={actions} />;
   const hasChangedAdditionalDraft = actions.approval?.additionalDrafts.some(
     additionalDraft => !includesVersion(recipients.relatedDrafts, additionalDraft),
   );
@@ -75,7 +78,9 @@ export function DraftReview({ latestDraft, staleDataNotice }: DraftReviewProps):
         isOutdated && hasChanges ? (
           <OutdatedFooter onShowLatestVersion={showLatestVersion} />
         ) : (
-          <ReviewFooter draft={draft} memberCount={recipients.memberCount} actions={actions} />
+          <ReviewFooter memberCount={recipients.memberCount} actions={actions}>
+            {!isFooterCompact && secondaryActions}
+          </ReviewFooter>
         )
       }
     >
@@ -104,6 +109,7 @@ export function DraftReview({ latestDraft, staleDataNotice }: DraftReviewProps):
       <ChannelChips recipients={recipients} isDisabled={!isIdle} />
       <OtherSites recipients={recipients} />
       <OfficialTextRow draft={draft} />
+      {isFooterCompact && !isOutdated && secondaryActions}
 
       <ApprovalSheet
         actions={actions}

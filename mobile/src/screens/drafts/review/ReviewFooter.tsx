@@ -1,7 +1,7 @@
 import type { Draft } from '@frostcall/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { OfflineActionNotice } from '../../../components/common/QueryStates';
@@ -11,31 +11,18 @@ import { spacing } from '../../../theme/tokens';
 import { formatMemberCount } from './recipient-text';
 import type { DraftActions } from './useDraftActions';
 
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
+function useIsActionDisabled({ runningAction, isFinished }: DraftActions): boolean {
+  return !useIsOnline() || runningAction !== null || isFinished;
 }
 
-interface ReviewFooterProps {
-  draft: Draft;
+interface ReviewFooterProps extends PropsWithChildren {
   memberCount: number;
   actions: DraftActions;
 }
 
-export function ReviewFooter({ draft, memberCount, actions }: ReviewFooterProps): ReactElement {
+export function ReviewFooter({ memberCount, actions, children }: ReviewFooterProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const isDisabled = !isOnline || actions.runningAction !== null || actions.isFinished;
-  const isHeld = draft.status === 'held' && !actions.isFinished;
-
+  const isDisabled = useIsActionDisabled(actions);
   return (
     <>
       <OfflineActionNotice message={t('drafts.review.offline')} />
@@ -45,33 +32,46 @@ export function ReviewFooter({ draft, memberCount, actions }: ReviewFooterProps)
         disabled={isDisabled}
         onPress={actions.requestApproval}
       />
-      {/* A small phone has no room for this row between the keyboard and the text. */}
-      {!isKeyboardVisible && (
-        <View style={styles.row}>
-          <Button
-            label={t(isHeld ? 'drafts.release' : 'drafts.review.hold')}
-            icon={isHeld ? 'play' : 'pause'}
-            variant="outlined"
-            tone="neutral"
-            isCompact
-            isLoading={actions.runningAction === (isHeld ? 'release' : 'hold')}
-            disabled={isDisabled}
-            onPress={isHeld ? actions.releaseDraft : actions.holdDraft}
-            style={styles.button}
-          />
-          <Button
-            label={t('drafts.review.discard')}
-            icon="trash-can-outline"
-            variant="outlined"
-            tone="danger"
-            isCompact
-            disabled={isDisabled}
-            onPress={actions.requestDiscard}
-            style={styles.button}
-          />
-        </View>
-      )}
+      {children}
     </>
+  );
+}
+
+/** Hold or Release, and Discard. */
+export function SecondaryActions({
+  draft,
+  actions,
+}: {
+  draft: Draft;
+  actions: DraftActions;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isDisabled = useIsActionDisabled(actions);
+  const isHeld = draft.status === 'held' && !actions.isFinished;
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t(isHeld ? 'drafts.release' : 'drafts.review.hold')}
+        icon={isHeld ? 'play' : 'pause'}
+        variant="outlined"
+        tone="neutral"
+        isCompact
+        isLoading={actions.runningAction === (isHeld ? 'release' : 'hold')}
+        disabled={isDisabled}
+        onPress={isHeld ? actions.releaseDraft : actions.holdDraft}
+        style={styles.button}
+      />
+      <Button
+        label={t('drafts.review.discard')}
+        icon="trash-can-outline"
+        variant="outlined"
+        tone="danger"
+        isCompact
+        disabled={isDisabled}
+        onPress={actions.requestDiscard}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
@@ -97,6 +97,6 @@ export function OutdatedFooter({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexBasis: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 });
