@@ -15,8 +15,8 @@ import type { Caller } from '../auth/caller';
 import { loadDeliveryTypes } from '../channels/delivery-types';
 import { sendAlertJob } from '../delivery/send-alert';
 import { applyText } from './edit-draft';
-import { emitDraftEvent } from './emit-draft-event';
 import { lockAlerts, lockDraft } from './lock-draft';
+import { emitDraftEvents } from './matching/apply-draft-changes';
 import { listRelatedDrafts } from './related-drafts';
 import { getDraft, type DraftRecord } from './select-drafts';
 
@@ -152,8 +152,6 @@ export async function approveDraft(
     return { approvedDraft: await getDraft(transaction, caller, now, draftId), additionalDrafts };
   });
 
-  for (const draft of [approvedDraft, ...additionalDrafts]) {
-    emitDraftEvent(realtime, 'draft:updated', draft);
-  }
+  emitDraftEvents(realtime, 'draft:updated', [approvedDraft, ...additionalDrafts]);
   return approvedDraft;
 }

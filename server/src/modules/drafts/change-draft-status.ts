@@ -4,8 +4,8 @@ import type { Context } from '../../context';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
-import { emitDraftEvent } from './emit-draft-event';
 import { lockDraft } from './lock-draft';
+import { emitDraftEvents } from './matching/apply-draft-changes';
 import { getDraft } from './select-drafts';
 
 const AUDIT_EVENT_TYPES = { held: 'held', pending: 'released', discarded: 'discarded' } as const;
@@ -40,6 +40,6 @@ export async function changeDraftStatus(
     ]);
     return getDraft(transaction, caller, now, draftId);
   });
-  emitDraftEvent(realtime, 'draft:updated', changedDraft);
+  emitDraftEvents(realtime, 'draft:updated', [changedDraft]);
   return changedDraft;
 }

@@ -7,7 +7,7 @@ import { recordAuditEvents } from '../audit/record-audit-events';
 import { isInScope, type Caller } from '../auth/caller';
 import { loadDeliveryTypes } from '../channels/delivery-types';
 import { sites } from '../sites/schema';
-import { emitDraftEvent } from './emit-draft-event';
+import { emitDraftEvents } from './matching/apply-draft-changes';
 import { getDraft } from './select-drafts';
 
 /** Creates a pending draft from a lead's own message. It needs approval like any other. */
@@ -47,6 +47,6 @@ export async function createDraft(
     ]);
     return getDraft(transaction, caller, now, id);
   });
-  emitDraftEvent(realtime, 'draft:new', draft);
+  emitDraftEvents(realtime, 'draft:new', [draft]);
   return draft;
 }

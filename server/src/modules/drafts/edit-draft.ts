@@ -5,8 +5,8 @@ import type { Executor } from '../../infrastructure/db/database';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
-import { emitDraftEvent } from './emit-draft-event';
 import { lockDraft } from './lock-draft';
+import { emitDraftEvents } from './matching/apply-draft-changes';
 import { getDraft, type DraftRecord } from './select-drafts';
 
 /** Writes `text` to a locked draft as the caller's edit, unless it equals the stored text. */
@@ -48,6 +48,6 @@ export async function editDraft(
       .where(eq(alerts.id, draftId));
     return getDraft(transaction, caller, now, draftId);
   });
-  emitDraftEvent(realtime, 'draft:updated', editedDraft);
+  emitDraftEvents(realtime, 'draft:updated', [editedDraft]);
   return editedDraft;
 }
