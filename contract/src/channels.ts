@@ -48,9 +48,10 @@ export const CHANNEL_TEST_VALIDITY_DAYS = 60;
 const MAX_WEBHOOK_URL_LENGTH = 2000;
 const MAX_TARGET_LENGTH = 10_000;
 const webhookUrlSchema = z
-  .url({ protocol: /^https$/ })
+  .string()
   .max(MAX_WEBHOOK_URL_LENGTH)
-  .regex(/^https:\/\/[!-~]+$/i);
+  .regex(/^https:\/\/[!-~]+$/i)
+  .pipe(z.url());
 
 /** The `Name <address>` form, in which mail programs copy their recipients. */
 const NAMED_ADDRESS = /(?:^|[,;\n]) *(?:"[^"]*" ?|[^,;\n<>@"]{0,100})<([^<>]*)>/g;

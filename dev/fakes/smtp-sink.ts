@@ -17,6 +17,8 @@ export interface SmtpSink {
   emails: ReceivedEmail[];
   /** Addresses that get a 550, in addition to every address under `.invalid`. */
   rejectedAddresses: Set<string>;
+  /** Addresses that get a 451. */
+  deferredAddresses: Set<string>;
   getEmailsTo(address: string): ReceivedEmail[];
   close(): Promise<void>;
 }
@@ -24,11 +26,14 @@ export interface SmtpSink {
 export async function startSmtpSink(): Promise<SmtpSink> {
   const emails: ReceivedEmail[] = [];
   const rejectedAddresses = new Set<string>();
+  const deferredAddresses = new Set<string>();
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, _session, callback) {
+      if (deferredAddresses.has(address))
+        return callback(Object.assign(new Error('Try again later'), { responseCode: 451 }));
       const isRejected = address.endsWith('.invalid') || rejectedAddresses.has(address);
       callback(isRejected ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null);
     },
@@ -48,6 +53,7 @@ export async function startSmtpSink(): Promise<SmtpSink> {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     emails,
     rejectedAddresses,
+    deferredAddresses,
     getEmailsTo: address => emails.filter(email => email.to.includes(address)),
     close: () => new Promise(resolve => server.close(resolve)),
   };

@@ -17,6 +17,7 @@ export type WebhookReply =
 export interface WebhookStub {
   url: string;
   posts: WebhookPost[];
+  getPostsTo(url: string): WebhookPost[];
   /** Replies for the next posts to `url`, in order. Later posts succeed. */
   queueReplies(url: string, replies: WebhookReply[]): void;
   close(): Promise<void>;
@@ -41,6 +42,7 @@ export async function startWebhookStub(): Promise<WebhookStub> {
   return {
     url: await app.listen({ host: '127.0.0.1', port: 0 }),
     posts,
+    getPostsTo: url => posts.filter(post => post.url === url),
     queueReplies: (url, replies) => void queuedReplies.set(url, [...replies]),
     close: () => app.close(),
   };

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useRetryDeliveryMutation } from '../../api/delivery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/error-message';
-import { formatTime } from '../../i18n/format-time';
 import { spacing } from '../../theme/tokens';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
@@ -18,11 +17,9 @@ import { ChannelHeading } from './ChannelHeading';
 
 function StatusBadge({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation();
-  const { status, failureCause, failedAddresses, target, updatedAt } = delivery;
-  if (status === 'delivered') {
-    const time = formatTime(updatedAt, new Date());
-    return <Badge tone="success" icon="check" label={t('delivery.status.delivered', { time })} />;
-  }
+  const { status, failureCause, failedAddresses, target } = delivery;
+  if (status === 'delivered')
+    return <Badge tone="success" icon="check" label={t('delivery.status.delivered')} />;
   if (status === 'failed') {
     const isPartial =
       failedAddresses.length > 0 && failedAddresses.length < splitAddresses(target ?? '').length;
@@ -83,8 +80,14 @@ export function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement 
   const { channelId, channelType, target, status, failureCause, failedAddresses } = delivery;
   return (
     <View style={styles.row}>
-      <ChannelHeading type={channelType} target={target} />
-      <StatusBadge delivery={delivery} />
+      <View style={styles.summary}>
+        <View style={styles.heading}>
+          <ChannelHeading type={channelType} target={target} />
+        </View>
+        <View style={styles.badge}>
+          <StatusBadge delivery={delivery} />
+        </View>
+      </View>
       {failureCause && (
         <Text variant="secondary" color={status === 'failed' ? 'danger' : 'secondary'}>
           {describeFailure(channelType, failureCause, failedAddresses)}
@@ -98,7 +101,10 @@ export function DeliveryRow({ delivery }: { delivery: Delivery }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.base, gap: 10 },
+  row: { paddingHorizontal: spacing.base, paddingVertical: spacing.md, gap: 10 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  heading: { flexGrow: 1, flexBasis: 170 },
+  badge: { maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: 110 },
 });

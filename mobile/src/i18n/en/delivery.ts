@@ -6,9 +6,9 @@ export const deliveryStrings = {
   status: {
     sending: 'Sending',
     retrying: 'Trying again',
-    delivered: 'Delivered · {{time}}',
+    delivered: 'Delivered',
     failed: 'Not delivered',
-    partial: 'Not delivered to all',
+    partial: 'Partly delivered',
   },
   retryLabel: 'Retry {{name}}',
   editChannel: 'Edit channel',

@@ -70,12 +70,17 @@ async function recordAttempt(
       const nextAttempt = { deliveryId, attemptNumber: attemptNumber + 1 };
       return enqueueJob(transaction, attemptDeliveryJob, nextAttempt, { delayMs });
     }
-    const { alertId, channelType, updatedAt } = delivery;
+    const { alertId, channelType, deliveredAddresses, updatedAt } = delivery;
+    const emailDetails = channelType === 'email' && { recipientCount: deliveredAddresses.length };
     await recordAuditEvents(transaction, [
       {
         alertId,
         type: failure ? 'delivery_failed' : 'delivered',
-        details: { deliveryId, channelType, ...(failure && { cause: failure.cause }) },
+        details: {
+          deliveryId,
+          channelType,
+          ...(failure ? { cause: failure.cause } : emailDetails),
+        },
         createdAt: updatedAt,
       },
     ]);
