@@ -76,6 +76,7 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactElement {
           isLoading={isLoading}
           disabled={!isOnline}
           onPress={() => void testChannel(channel.id)}
+style={styles.button}
         />
       </View>
       {detail ? (
@@ -90,6 +91,8 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  testRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  badge: { flex: 1 },
+  testRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The button keeps its size beside the badge, and fills the row when it wraps.
+  badge: { flexGrow: 100, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 });

@@ -7,7 +7,6 @@ import { useListSitesQuery } from '../../api/sites';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import {
-  OfflineActionNotice,
   QueryPlaceholder,
   StaleDataNotice,
 } from '../../components/common/QueryStates';
@@ -29,15 +28,12 @@ export function SiteChannels({ siteId }: { siteId: string }): ReactElement {
   const channels = query.currentData;
 
   const footer = channels && (
-    <>
-      <OfflineActionNotice />
       <Button
         icon="plus"
         label={t('channels.add')}
         disabled={!isOnline}
         onPress={() => navigation.navigate('ChannelEdit', { siteId })}
       />
-    </>
   );
 
   return (
