@@ -76,7 +76,7 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactElement {
           isLoading={isLoading}
           disabled={!isOnline}
           onPress={() => void testChannel(channel.id)}
-style={styles.button}
+          style={styles.button}
         />
       </View>
       {detail ? (

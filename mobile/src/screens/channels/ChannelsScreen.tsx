@@ -6,10 +6,7 @@ import { useListChannelsQuery } from '../../api/channels';
 import { useListSitesQuery } from '../../api/sites';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import {
-  QueryPlaceholder,
-  StaleDataNotice,
-} from '../../components/common/QueryStates';
+import { QueryPlaceholder, StaleDataNotice } from '../../components/common/QueryStates';
 import { StackScreen } from '../../components/common/StackScreen';
 import { Text } from '../../components/common/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -28,12 +25,12 @@ export function SiteChannels({ siteId }: { siteId: string }): ReactElement {
   const channels = query.currentData;
 
   const footer = channels && (
-      <Button
-        icon="plus"
-        label={t('channels.add')}
-        disabled={!isOnline}
-        onPress={() => navigation.navigate('ChannelEdit', { siteId })}
-      />
+    <Button
+      icon="plus"
+      label={t('channels.add')}
+      disabled={!isOnline}
+      onPress={() => navigation.navigate('ChannelEdit', { siteId })}
+    />
   );
 
   return (

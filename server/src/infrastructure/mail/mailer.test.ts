@@ -1,6 +1,6 @@
 import { startSmtpSink } from '@frostcall/dev/fakes/smtp-sink';
 import { expect, onTestFinished, test } from 'vitest';
-import { createMailer, getRecipientRejectionCode, type Email } from './mailer';
+import { createMailer, getRejectionKind, type Email } from './mailer';
 
 const email: Email = {
   to: 'amir@lakeside.example',
@@ -58,12 +58,21 @@ test('markup in the text is escaped in the HTML part', async () => {
   expect(sink.emails[0]?.html).not.toContain('<b>');
 });
 
-test('a refused recipient rejects with its SMTP code', async () => {
+test('an unknown recipient is a permanent rejection', async () => {
   const { mailer } = await setUpMailer();
 
   const result = mailer.send({ ...email, to: 'amir@lakeside.invalid' });
 
-  expect(await result.catch(getRecipientRejectionCode)).toBe(550);
+  expect(await result.catch(getRejectionKind)).toBe('permanent');
+});
+
+test.each([
+  [{ command: 'RCPT TO', responseCode: 451 }, 'temporary'],
+  [{ command: 'DATA', responseCode: 554 }, 'temporary'],
+  [{ command: 'MAIL FROM', responseCode: 550 }, undefined],
+  [{ command: 'CONN' }, undefined],
+])('the rejection kind of %j is %s', (error, expectedKind) => {
+  expect(getRejectionKind(error)).toBe(expectedKind);
 });
 
 test('with a password, nothing is sent to a server that offers no TLS', async () => {

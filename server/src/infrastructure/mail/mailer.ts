@@ -14,10 +14,19 @@ export interface Mailer {
   close(): void;
 }
 
-/** The SMTP reply code when `error` is the refusal of one recipient, and undefined otherwise. */
-export function getRecipientRejectionCode(error: unknown): number | undefined {
+const MIN_PERMANENT_REPLY_CODE = 500;
+
+/**
+ * Whether `error` is the mail server's refusal of this one email. Undefined for a failure that
+ * affects every email, such as a lost connection or a refused login.
+ */
+export function getRejectionKind(error: unknown): 'permanent' | 'temporary' | undefined {
   const { command, responseCode } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' ? responseCode : undefined;
+  if (!responseCode) return undefined;
+  // Relays answer DATA with the same codes for a blocked recipient and for an exhausted quota.
+  if (command === 'DATA') return 'temporary';
+  if (command !== 'RCPT TO') return undefined;
+  return responseCode >= MIN_PERMANENT_REPLY_CODE ? 'permanent' : 'temporary';
 }
 
 const SMTP_TIMEOUT_MS = 15_000;

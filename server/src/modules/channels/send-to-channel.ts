@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { splitAddresses } from '@frostcall/contract';
 import type { Context } from '../../context';
-import { getRecipientRejectionCode } from '../../infrastructure/mail/mailer';
+import { getRejectionKind } from '../../infrastructure/mail/mailer';
 import { buildEmailContent } from './messages/email-content';
 import type { ChannelMessage } from './messages/message';
 import { buildSlackPayload } from './messages/slack-payload';
@@ -59,7 +59,7 @@ async function emailAddresses(
   if (errorsByAddress.size === 0) return undefined;
 
   const serverError = [...errorsByAddress.values()].find(
-    error => !getRecipientRejectionCode(error),
+    error => getRejectionKind(error) !== 'permanent',
   );
   if (serverError) logger.warn({ err: serverError }, 'The mail server did not accept an email');
   return {

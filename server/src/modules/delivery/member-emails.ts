@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
 import { enqueueJobs, type Job } from '../../infrastructure/jobs/job';
-import { getRecipientRejectionCode } from '../../infrastructure/mail/mailer';
+import { getRejectionKind } from '../../infrastructure/mail/mailer';
 import type { EmailContent } from '../../infrastructure/mail/render-email';
 import { users } from '../account/schema';
 import { findSentAlert } from '../alerts/sent-alerts';
@@ -34,7 +34,6 @@ export const emailMembersJob: Job<EmailBatch> = {
 
 /** Small, so that a worker is soon free for a job of higher priority. */
 const BATCH_SIZE = 20;
-const MIN_PERMANENT_SMTP_CODE = 500;
 
 export function enqueueMemberEmails(
   executor: Executor,
@@ -108,10 +107,10 @@ export async function emailMembers(context: Context, batch: EmailBatch): Promise
         action: { label: 'Check in', url: createCheckInUrl(context, { alertId, membershipId }) },
       });
     } catch (error) {
-      const smtpCode = getRecipientRejectionCode(error);
-      if (!smtpCode) throw error;
-      logger.warn({ alertId, userId, smtpCode }, 'The mail server refused a recipient');
-      if (smtpCode < MIN_PERMANENT_SMTP_CODE) deferredCount += 1;
+      const rejectionKind = getRejectionKind(error);
+      if (!rejectionKind) throw error;
+      logger.warn({ alertId, userId, rejectionKind }, 'The mail server refused a recipient');
+      if (rejectionKind === 'temporary') deferredCount += 1;
       continue;
     }
     await recordEmail(context, batch, userId);

@@ -37,7 +37,7 @@ function formatSiteTime(time: string | Date, timeZone: string | null): string {
 function getTimeText({ kind, sourceEvent, sentAt, siteTimeZone }: SentAlert): string {
   if (!sourceEvent || kind === 'all_clear') return `Sent ${formatSiteTime(sentAt, siteTimeZone)}`;
   const { startsAt, endsAt } = sourceEvent;
-  return `${formatSiteTime(startsAt, siteTimeZone)} to ${formatSiteTime(endsAt, siteTimeZone)}`;
+  return `From ${formatSiteTime(startsAt, siteTimeZone)}\nuntil ${formatSiteTime(endsAt, siteTimeZone)}`;
 }
 
 function getLabel({ kind, severity }: SentAlert): string {

@@ -36,7 +36,8 @@ describe.each<[string, (message: ChannelMessage) => string]>([
   test.each([
     'Extreme',
     'Buffalo Hub',
-    'Mon, Jan 11, 4:00 AM EST to Tue, Jan 12, 7:00 PM EST',
+    'From Mon, Jan 11, 4:00 AM EST',
+    'until Tue, Jan 12, 7:00 PM EST',
     'Snow totals of 18 to 24 inches',
     'National Weather Service is relayed as is',
     'call 911',
