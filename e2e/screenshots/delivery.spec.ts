@@ -59,6 +59,15 @@ captureScene('delivery-failed-notice', {
   show: page => page.getByText("An alert email didn't arrive").waitFor(),
 });
 
+captureScene('delivery-failed-review', {
+  role: 'lead',
+  prepare: stub => addDeliveries(stub, FAILURES),
+  async show(page) {
+    await page.getByRole('button', { name: 'Review' }).click();
+    await getVisibleText(page, 'Channel delivery').waitFor();
+  },
+});
+
 captureScene('notifications-prompt', {
   async prepare(stub, page) {
     addDeliveries(stub, []);

@@ -1,4 +1,4 @@
-import type { Delivery } from '@frostcall/contract';
+import { channelTypeSchema, type Delivery } from '@frostcall/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListDeliveriesQuery } from '../../api/delivery';
@@ -11,7 +11,8 @@ import { DeliveryRow } from './DeliveryRow';
 
 /** By type and not by status, so that a row stays where it is after a retry. */
 function compareDeliveries(first: Delivery, second: Delivery): number {
-  return second.channelType.localeCompare(first.channelType);
+  const types = channelTypeSchema.options;
+  return types.indexOf(first.channelType) - types.indexOf(second.channelType);
 }
 
 /** A sent alert's result for each channel. Renders nothing for an employee, or with no channels. */

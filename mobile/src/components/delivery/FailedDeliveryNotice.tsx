@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsLead } from '../../store/session-slice';
 import { Notice } from '../common/Notice';
 
-/** Tells a lead about recent failed deliveries, and opens the alert of the latest. */
+/** Tells a lead about recent failed deliveries, and opens the dashboard of the latest alert. */
 export function FailedDeliveryNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function FailedDeliveryNotice(): ReactElement | null {
       })}
       action={{
         label: t('delivery.failedNotice.action'),
-        onPress: () => navigation.navigate('AlertDetail', { alertId }),
+        onPress: () => navigation.navigate('CheckInDashboard', { alertId }),
       }}
     />
   );

@@ -40,6 +40,6 @@ export const deliveryStrings = {
     unreachable: "{{name}} couldn't be reached. Check the link for a typo.",
     recipient_rejected: 'The mail server refused {{addresses}}. Check the spelling.',
     mail_server_error:
-      "Frostcall's mail server didn't send it. If this keeps happening, report an issue from Account.",
+      "Frostcall's mail server didn't send it. If this keeps happening, report a problem from Account.",
   },
 } as const;

@@ -16,6 +16,6 @@ export const notificationsStrings = {
     off: 'No notifications or emails. Alerts still appear in the app.',
     enable: 'Enable notifications',
     notAsked: "This phone hasn't allowed them yet",
-    blocked: "They're off in this phone's settings. Tap to open.",
+    blocked: "Turned off in this phone's settings",
   },
 } as const;
