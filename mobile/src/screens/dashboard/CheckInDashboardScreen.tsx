@@ -107,6 +107,7 @@ export function CheckInDashboardScreen({
       {isSearching && (
         <View style={styles.search}>
           <SearchField
+            autoFocus
             label={t('dashboard.search.label')}
             value={searchText}
             onChangeText={setSearchText}

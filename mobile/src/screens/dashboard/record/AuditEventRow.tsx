@@ -49,7 +49,7 @@ function describeEvent(t: TFunction, event: AuditEvent, now: Date): string {
       t('dashboard.record.deviceTime', { time: formatTime(details.deviceTime, now) }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 interface AuditEventRowProps {
