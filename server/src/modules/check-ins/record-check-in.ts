@@ -6,7 +6,7 @@ import { getAlert } from '../alerts/sent-alerts';
 import type { Actor } from '../auth/caller';
 import { applyTapToHelpRequest } from './help/apply-tap';
 import { emitHelpChange } from './help/recipients';
-import { storeTap, storeTapWithoutHelpRequest, type StoredTap, type Tap } from './store-tap';
+import { storeTap, tryStoreTap, type StoredTap, type Tap } from './store-tap';
 
 export async function getCheckIn(
   context: Context,
@@ -17,7 +17,7 @@ export async function getCheckIn(
 }
 
 /** Commits a tap together with its effect on the member's help request and its notification jobs. */
-async function storeTapWithHelpRequest(context: Context, tap: Tap): Promise<StoredTap> {
+async function storeTapInTransaction(context: Context, tap: Tap): Promise<StoredTap> {
   const { storedTap, helpChange } = await context.db.transaction(async transaction => {
     const storedTap = await storeTap(transaction, tap);
     return {
@@ -32,11 +32,8 @@ async function storeTapWithHelpRequest(context: Context, tap: Tap): Promise<Stor
 }
 
 async function commitTap(context: Context, tap: Tap): Promise<StoredTap> {
-  if (tap.response !== 'need_help') {
-    const storedTap = await storeTapWithoutHelpRequest(context.db, tap);
-    if (storedTap.isRecorded) return storedTap;
-  }
-  return storeTapWithHelpRequest(context, tap);
+  const storedTap = tap.response === 'need_help' ? null : await tryStoreTap(context.db, tap);
+  return storedTap ?? storeTapInTransaction(context, tap);
 }
 
 /** Records one tap and returns the stored check-in, which a newer tap may have determined. */

@@ -1,5 +1,5 @@
 import type { CheckInResponse, ResponseCounts, ResponseFilter } from '@frostcall/contract';
-import { and, asc, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, isNull, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/db/database';
 import { users } from '../account/schema';
 import { receipts } from '../delivery/schema';
@@ -84,6 +84,14 @@ export async function countResponses(
   return counts;
 }
 
+/** A subquery, unlike a join, runs only for the rows of the page. */
+function selectReceiptTime(column: AnyColumn, alertId: string): SQL<Date | null> {
+  return sql`(
+    select ${column} from ${receipts}
+    where ${receipts.alertId} = ${alertId} and ${receipts.userId} = ${users.id}
+  )`.mapWith(receipts.receivedAt);
+}
+
 /** Orders open requests, acknowledged requests, other `need_help` responses, then everyone else. */
 export function listRoster(
   executor: Executor,
@@ -115,15 +123,14 @@ export function listRoster(
       updatedAt: roster.updatedAt,
       isSiteMember: roster.isSiteMember,
       helpRequestId: roster.helpRequestId,
-      receivedAt: receipts.receivedAt,
-      emailedAt: receipts.emailedAt,
+      receivedAt: selectReceiptTime(receipts.receivedAt, alert.id),
+      emailedAt: selectReceiptTime(receipts.emailedAt, alert.id),
       helpRank,
       sortName,
     })
     .from(roster)
     .innerJoin(users, eq(users.id, roster.userId))
     .leftJoin(helpRequests, eq(helpRequests.id, roster.helpRequestId))
-    .leftJoin(receipts, and(eq(receipts.alertId, alert.id), eq(receipts.userId, users.id)))
     .where(
       and(
         response && responseConditions[response],

@@ -61,6 +61,8 @@ export const checkIns = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** The tap that this row holds. */
+    requestId: uuid(),
     response: text(toEnumConfig(checkInResponseSchema)).notNull(),
     note: text(),
     /** The device's time of the tap, clamped between the alert's `sentAt` and the server's clock. */
