@@ -111,6 +111,7 @@ CREATE TABLE "channels" (
 CREATE TABLE "check_ins" (
 	"alert_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"request_id" uuid,
 	"response" text NOT NULL,
 	"note" text,
 	"updated_at" timestamp (3) with time zone NOT NULL,
