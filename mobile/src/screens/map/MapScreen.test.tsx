@@ -96,6 +96,21 @@ test('offline, the cached alert shows with the time of the last update', async (
   expect(screen.getByText('Blizzard Warning')).toBeOnTheScreen();
 });
 
+test('after a relaunch with no server, the map shows the cached sites and alerts', async () => {
+  const app = await openMap({ prepare: stub => addStorm(stub, buildSentAlert(), {}) });
+  await screen.findByText('Blizzard Warning');
+  app.stub.failRoute('listSites');
+  app.stub.failRoute('getMap');
+
+  await app.relaunch();
+  await app.navigate('Tabs', { screen: 'Map' });
+  await skipIntro();
+
+  expect(screen.getByRole('button', { name: 'Buffalo Hub, hub' })).toBeOnTheScreen();
+  expect(screen.getByText('Blizzard Warning')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();
+});
+
 test('a build with no map provider lists the sites and their alerts', async () => {
   const app = await openMapTab({
     prepare(stub, device) {

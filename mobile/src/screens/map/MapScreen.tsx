@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useGetMapQuery } from '../../api/map';
-import { useListSitesQuery } from '../../api/sites';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FocusedStatusBar } from '../../components/common/FocusedStatusBar';
 import { HeroScreen, HeroTitle } from '../../components/common/HeroScreen';
 import { QueryPlaceholder } from '../../components/common/QueryStates';
 import { useDevice } from '../../device/device-context';
+import { useCachedMap, useCachedSites } from '../../hooks/useCachedQueries';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
@@ -20,7 +19,7 @@ import { GlobeIntro } from './globe/GlobeIntro';
 import { getCurrentContent } from './map-content';
 import { SiteList } from './SiteList';
 import { SiteMap } from './SiteMap';
-import { useMapTheme } from './useMapTheme';
+import { MAP_THEMES, useMapStyle } from './useMapTheme';
 
 function NoSites(): ReactElement {
   const { t } = useTranslation();
@@ -39,14 +38,14 @@ function NoSites(): ReactElement {
 export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const { isAvailable } = useDevice().maps;
-  const mapTheme = useMapTheme();
+  const mapTheme = MAP_THEMES[useMapStyle()];
   const isOnline = useIsOnline();
   const isMotionReduced = useReduceMotion();
   // A tab stays mounted until sign-out, so the intro plays once per session.
   const [isIntroFinished, setIsIntroFinished] = useState(false);
 
-  const sitesQuery = useListSitesQuery();
-  const mapQuery = useGetMapQuery();
+  const sitesQuery = useCachedSites();
+  const mapQuery = useCachedMap();
   const sites = sitesQuery.data;
   const nowSeconds = Math.floor(useNow().getTime() / 1000);
   const content = useMemo(

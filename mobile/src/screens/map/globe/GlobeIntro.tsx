@@ -5,7 +5,8 @@ import { Animated, Easing, Pressable, StyleSheet, useWindowDimensions } from 're
 import { Text } from '../../../components/common/Text';
 import { fitRegion } from '../../../components/maps/map-geometry';
 import { useDevice } from '../../../device/device-context';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { introVisibilityChanged } from '../../../store/map-slice';
 import { selectAccount } from '../../../store/session-slice';
 import { globeColors } from '../../../theme/map-colors';
 import { spacing } from '../../../theme/tokens';
@@ -35,6 +36,12 @@ export function GlobeIntro({ sites, onFinish }: GlobeIntroProps): ReactElement {
   const organizationName = useAppSelector(state => selectAccount(state)?.organization.name);
   const [turnProgress] = useState(() => new Animated.Value(0));
   const [zoomProgress] = useState(() => new Animated.Value(0));
+
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(introVisibilityChanged(true));
+    return () => void dispatch(introVisibilityChanged(false));
+  }, [dispatch]);
 
   const hasSites = sites !== undefined;
   const finishIntro = useEffectEvent(onFinish);
