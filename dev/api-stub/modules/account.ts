@@ -7,7 +7,7 @@ export function createAccountStub(records: SharedRecords): StubModule<typeof acc
     handlers: {
       getAccount: () => records.account,
       updateAccount({ body }) {
-        Object.assign(records.account.user, body);
+        records.account = { ...records.account, user: { ...records.account.user, ...body } };
         return records.account;
       },
       listSolelyLedSites: () => ({ sites: [] }),

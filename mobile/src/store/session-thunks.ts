@@ -80,12 +80,14 @@ export function resetPassword(reset: PasswordReset): AppThunk<Promise<void>> {
   };
 }
 
-/** Takes effect without waiting for the server. Offline, the session is left to expire there. */
+/** Ends the session at once, then waits for its revocation. Offline, it is left to expire on the server. */
 export function signOut(reason: SessionEndReason = 'signed_out'): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient, tokenStore }) => {
     const tokens = tokenStore.getTokens();
-    if (tokens) requestLogOut(apiClient, tokens.refreshToken).catch(() => undefined);
-    await dispatch(endSession(reason));
+    await Promise.all([
+      dispatch(endSession(reason)),
+      tokens && requestLogOut(apiClient, tokens.refreshToken).catch(() => undefined),
+    ]);
   };
 }
 

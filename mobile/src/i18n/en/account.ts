@@ -59,7 +59,7 @@ export const accountStrings = {
       "You'll stop getting alerts from {{organizationName}} and need a new invite to come back.",
     removed: 'What is deleted',
     profile: 'Your name, email and phone number',
-    checkIns: 'Your check-ins, notes and requests for help',
+    checkIns: 'Your check-ins and help requests',
     reports: 'Problems you reported',
     kept: "Your company's alerts stay.",
     lastLead_one: "You're the only safety lead of {{siteNames}}.",

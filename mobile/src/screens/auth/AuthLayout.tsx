@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmergencyCall } from '../../components/common/EmergencyCall';
 import { Logo, SnowflakeWatermark } from '../../components/common/Logo';
 import { Text } from '../../components/common/Text';
 import { useDevice } from '../../device/device-context';
@@ -66,13 +67,35 @@ function Brand({ isLarge }: { isLarge: boolean }): ReactElement {
   );
 }
 
+interface AuthLayoutProps extends PropsWithChildren {
+  /** Keeps the emergency notice, with a call button, in view while the content scrolls. */
+  isEmergencyPinned?: boolean;
+}
+
 /** The frame of every screen before the tabs: the brand, a sheet and the emergency notice. */
-export function AuthLayout({ children }: PropsWithChildren): ReactElement {
+export function AuthLayout({ isEmergencyPinned, children }: AuthLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isBrandLarge = !useIsKeyboardVisible() && height / fontScale >= MIN_LARGE_BRAND_HEIGHT;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isBrandLarge = !isKeyboardVisible && height / fontScale >= MIN_LARGE_BRAND_HEIGHT;
+  const isFooterFixed = isEmergencyPinned && !isKeyboardVisible;
+
+  const footer = (
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.base) }]}>
+      {isEmergencyPinned && <EmergencyCall />}
+      <Text
+        variant="caption"
+        color="caption"
+        isCentered
+        maxFontSizeMultiplier={1.5}
+        style={styles.notice}
+      >
+        {t('common.emergency.notice')}
+      </Text>
+    </View>
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -82,16 +105,12 @@ export function AuthLayout({ children }: PropsWithChildren): ReactElement {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: Math.max(bottom, spacing.base) },
-          ]}
+          contentContainerStyle={styles.grow}
         >
-          {children}
-          <Text variant="caption" color="caption" isCentered style={styles.notice}>
-            {t('common.emergency.notice')}
-          </Text>
+          <View style={styles.content}>{children}</View>
+          {!isFooterFixed && footer}
         </ScrollView>
+        {isFooterFixed && footer}
       </View>
     </KeyboardAvoidingView>
   );
@@ -118,6 +137,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   sheetBelowLargeBrand: { minHeight: '56%' },
-  content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
-  notice: { marginTop: 'auto', alignSelf: 'center', maxWidth: 320 },
+  content: { flexGrow: 1, padding: spacing.lg, paddingBottom: spacing.xs, gap: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.md },
+  notice: { alignSelf: 'center', maxWidth: 332 },
 }));

@@ -78,9 +78,15 @@ test("no table or job holds the person's email, name, phone or notes afterwards"
   const personalValues = [...Object.values(profile), note, description];
   expect(await findTablesHolding(personalValues)).toEqual(
     expect.arrayContaining(
-      ['channels', 'check_ins', 'deliveries', 'issue_reports', 'memberships', 'users'].map(
-        name => `public.${name}`,
-      ),
+      [
+        'channels',
+        'check_ins',
+        'deliveries',
+        'help_requests',
+        'issue_reports',
+        'memberships',
+        'users',
+      ].map(name => `public.${name}`),
     ),
   );
 

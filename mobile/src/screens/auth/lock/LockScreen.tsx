@@ -2,7 +2,6 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
-import { EmergencyCall } from '../../../components/common/EmergencyCall';
 import { Notice } from '../../../components/common/Notice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { MAX_UNLOCK_FAILURE_COUNT, unlockWithBiometrics } from '../../../store/session-lock-thunks';
@@ -52,7 +51,7 @@ export function LockScreen({ isInBackground, onUnlocked }: LockScreenProps): Rea
   }, [biometryType, isInBackground, showPrompt]);
 
   return (
-    <AuthLayout>
+    <AuthLayout isEmergencyPinned>
       <AuthHeading
         title={t('auth.lock.title')}
         message={
@@ -89,7 +88,6 @@ export function LockScreen({ isInBackground, onUnlocked }: LockScreenProps): Rea
           onPress={() => setIsSignOutVisible(true)}
         />
       </View>
-      <EmergencyCall />
       <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
     </AuthLayout>
   );
