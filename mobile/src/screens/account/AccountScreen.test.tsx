@@ -87,7 +87,11 @@ test('a phone with no enrolled biometrics explains the disabled toggle', async (
   await renderAccount({ biometryType: null });
 
   expect(await screen.findByText(/Set up face or fingerprint unlock/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Unlock with biometrics')).toHaveProp('value', false);
+  // The native switch names its props differently on each platform.
+  expect(screen.UNSAFE_getByProps({ 'aria-label': 'Unlock with biometrics' }).props).toMatchObject({
+    value: false,
+    disabled: true,
+  });
 });
 
 test('the appearance can be chosen', async () => {
