@@ -27,7 +27,9 @@ export async function createDraft(
           isInScope(caller, { orgId: sites.orgId, siteId: sites.id }),
           isNull(sites.archivedAt),
         ),
-      );
+      )
+      // Waits for an archival that is under way, which would miss the new draft.
+      .for('share');
     const site = getRowOrNotFound(siteRows, 'Site');
     const getDeliveryTypes = await loadDeliveryTypes(transaction, [site.id]);
     const { id } = getOnlyRow(

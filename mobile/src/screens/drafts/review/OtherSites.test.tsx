@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderDraftReview } from '../../../../test/render-draft-review';
 
 function turnOnSwitch(name: string) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', true);
+  fireEvent(screen.getByLabelText(name), 'valueChange', true);
 }
 
 test('other sites are off by default', async () => {
