@@ -30,3 +30,15 @@ export async function renderFeed(
 export async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
+
+/** Opens the detail of the listed alert. The feed below it is then hidden from queries. */
+export async function openAlert({ title }: SentAlertDetail) {
+  fireEvent.press(await screen.findByText(title));
+  await screen.findByRole('heading', { name: title });
+}
+
+export async function requestHelp(note = '') {
+  await pressButton('I need help');
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), note);
+  await pressButton('Send help request');
+}

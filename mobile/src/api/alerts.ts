@@ -5,6 +5,7 @@ import {
   type SentAlert,
   type SentAlertDetail,
 } from '@frostcall/contract';
+import { z } from 'zod';
 import { api, cursorPagination } from './api';
 import type { RequestError } from './request-error';
 
@@ -18,14 +19,14 @@ export const alertsApi = api.injectEndpoints({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg, pageParam }) =>
         buildRequest(routes.listAlerts, { query: { ...queryArg, cursor: pageParam } }),
-      // Parsing keeps a captive portal's page from replacing the cached alerts.
-      responseSchema: routes.listAlerts.response,
+      // These checks keep a captive portal's page from replacing the cached alerts.
+      rawResponseSchema: z.looseObject({ items: z.array(z.unknown()) }),
       catchSchemaFailure: toSchemaFailureError,
       providesTags: ['Alert'],
     }),
     getAlert: build.query<SentAlertDetail, string>({
       query: id => buildRequest(routes.getAlert, { params: { id } }),
-      responseSchema: routes.getAlert.response,
+      rawResponseSchema: z.looseObject({ id: z.string() }),
       catchSchemaFailure: toSchemaFailureError,
       providesTags: ['Alert'],
     }),

@@ -9,10 +9,11 @@ import { useOfficialTextPrefetch } from './useOfficialTextPrefetch';
 
 /** Events that arrive within this interval share one refetch. */
 const REFETCH_INTERVAL_MS = 1000;
+const MAX_MAP_REFETCH_DELAY_MS = 5000;
 
 const STALE_TAGS: Record<SocketEventName, readonly TagType[]> = {
-  // The handlers below update the feed for these two events.
-  'alert:sent': ['Map', 'Draft'],
+  // `useAlertEvents` updates the feed for these two events.
+  'alert:sent': ['Draft'],
   'alert:updated': [],
   'draft:new': ['Draft'],
   'draft:updated': ['Draft'],
@@ -24,6 +25,34 @@ const STALE_TAGS: Record<SocketEventName, readonly TagType[]> = {
   resync: TAG_TYPES,
 };
 
+/** A sent alert reaches every phone of a site at once, so it causes no immediate request. */
+function useAlertEvents(): void {
+  const { socketClient, store } = useRuntime();
+  useEffect(() => {
+    const { socket } = socketClient;
+    let mapTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function handleSent(alert: SentAlert): void {
+      store.dispatch(receiveAlert(alert));
+      clearTimeout(mapTimer);
+      mapTimer = setTimeout(
+        () => store.dispatch(api.util.invalidateTags(['Map'])),
+        Math.random() * MAX_MAP_REFETCH_DELAY_MS,
+      );
+    }
+
+    function handleUpdated({ alertId }: { alertId: string }): void {
+      void store.dispatch(refetchAlert(alertId));
+    }
+
+    socket.on('alert:sent', handleSent).on('alert:updated', handleUpdated);
+    return () => {
+      socket.off('alert:sent', handleSent).off('alert:updated', handleUpdated);
+      clearTimeout(mapTimer);
+    };
+  }, [socketClient, store]);
+}
+
 /** Keeps the socket connected and refetches the data that its events make stale. */
 export function useLiveUpdates(): void {
   const { socketClient, store } = useRuntime();
@@ -32,15 +61,7 @@ export function useLiveUpdates(): void {
   // The role and sites can change while the user is signed in.
   useGetAccountQuery();
   useOfficialTextPrefetch();
-
-  useEffect(() => {
-    const { socket } = socketClient;
-    const handleSent = (alert: SentAlert): void => store.dispatch(receiveAlert(alert));
-    const handleUpdated = ({ alertId }: { alertId: string }): void =>
-      void store.dispatch(refetchAlert(alertId));
-    socket.on('alert:sent', handleSent).on('alert:updated', handleUpdated);
-    return () => void socket.off('alert:sent', handleSent).off('alert:updated', handleUpdated);
-  }, [socketClient, store]);
+  useAlertEvents();
 
   useEffect(() => {
     const { socket } = socketClient;

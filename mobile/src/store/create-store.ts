@@ -7,17 +7,19 @@ import {
 import { api } from '../api/api';
 import type { ApiClient } from '../api/api-client';
 import type { TokenStore } from '../api/token-store';
-import type { DeviceServices, KeyValueStorage } from '../device/device-services';
+import type { StoreServices, KeyValueStorage } from '../device/store-services';
 import { alertCacheMiddleware } from './alert-cache-middleware';
 import { mapSlice } from './map-slice';
 import { notificationsSlice } from './notifications-slice';
 import { offlineCacheSchema, offlineCacheSlice } from './offline-cache-slice';
 import { outboxSlice } from './outbox-slice';
 import {
+  createDisposableStorage,
   createMonitoredStorage,
   createPersistedReducer,
   storedOutboxSchema,
   storedRootSchema,
+  type WriteListener,
 } from './persistence';
 import { sessionSlice } from './session-slice';
 import { settingsSlice } from './settings-slice';
@@ -26,7 +28,7 @@ import { storageSlice, writeEnded } from './storage-slice';
 interface StoreDependencies {
   apiClient: ApiClient;
   tokenStore: TokenStore;
-  device: DeviceServices;
+  device: StoreServices;
   /** Resolves when the write of the current state to storage has ended. */
   flushState: () => Promise<void>;
 }
@@ -38,7 +40,8 @@ export interface ThunkDependencies extends StoreDependencies {
 
 /** The outbox and the offline cache each have a storage key, so a corrupt one spares the others. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
-function createRootReducer(storage: KeyValueStorage) {
+function createRootReducer(deviceStorage: KeyValueStorage, onWriteEnded: WriteListener) {
+  const storage = createMonitoredStorage(deviceStorage, onWriteEnded);
   const reducer = combineReducers({
     api: api.reducer,
     session: sessionSlice.reducer,
@@ -54,7 +57,7 @@ function createRootReducer(storage: KeyValueStorage) {
     offlineCache: createPersistedReducer(offlineCacheSlice.reducer, {
       key: 'offline-cache',
       schema: offlineCacheSchema,
-      storage,
+      storage: createMonitoredStorage(createDisposableStorage(deviceStorage), onWriteEnded),
     }),
   });
   return createPersistedReducer(reducer, { key: 'frostcall', schema: storedRootSchema, storage });
@@ -62,13 +65,10 @@ function createRootReducer(storage: KeyValueStorage) {
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- AppStore is inferred from it.
 export function createStore(dependencies: StoreDependencies) {
-  const storage: KeyValueStorage = createMonitoredStorage(
-    dependencies.device.storage,
-    result => void store.dispatch(writeEnded(result)),
-  );
+  const onWriteEnded: WriteListener = result => void store.dispatch(writeEnded(result));
   const extraArgument: ThunkDependencies = { ...dependencies, pendingSends: new Map() };
   const store = configureStore({
-    reducer: createRootReducer(storage),
+    reducer: createRootReducer(dependencies.device.storage, onWriteEnded),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument },

@@ -43,13 +43,13 @@ export type OutboxItem = z.infer<typeof outboxItemSchema>;
 export const confirmedTimeSchema = z.object({
   userId: idSchema,
   alertId: idSchema,
-  updatedAt: z.string(),
+  timeMs: z.number(),
 });
 
 export interface OutboxState {
   /** In the order in which the user created them. */
   items: OutboxItem[];
-  /** The `updatedAt` that the server stored for this device's recent check-ins, oldest first. */
+  /** For recent alerts, the later of the last confirmed tap's own time and its stored time. */
   confirmedTimes: z.infer<typeof confirmedTimeSchema>[];
   /** The latest result to announce. Not persisted. */
   lastResult: { response: CheckInResponse; isSent: boolean } | null;
@@ -110,10 +110,11 @@ export const outboxSlice = createSlice({
     },
     checkInConfirmed(state, action: PayloadAction<{ item: CheckInItem; updatedAt: string }>) {
       const { id, userId, alertId, input } = action.payload.item;
+      const timeMs = Math.max(Date.parse(input.updatedAt), Date.parse(action.payload.updatedAt));
       state.items = state.items.filter(item => item.id !== id);
       state.confirmedTimes = [
         ...state.confirmedTimes.filter(time => time.userId !== userId || time.alertId !== alertId),
-        { userId, alertId, updatedAt: action.payload.updatedAt },
+        { userId, alertId, timeMs },
       ].slice(-MAX_CONFIRMED_TIME_COUNT);
       state.lastResult = { response: input.response, isSent: true };
     },

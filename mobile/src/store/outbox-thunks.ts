@@ -97,13 +97,14 @@ function selectCheckInTimes(state: RootState, userId: string, alertId: string): 
     ...flattenPages(listAlerts.select({})(state).data),
     ...(state.offlineCache.feed?.data ?? []),
   ];
-  return [
+  const checkIns = [
     ...getQueuedCheckIns(state.outbox.items, { userId, alertId }).map(item => item.input),
-    ...state.outbox.confirmedTimes.filter(
-      time => time.userId === userId && time.alertId === alertId,
-    ),
     ...alerts.flatMap(alert => (alert?.id === alertId && alert.checkIn) || []),
-  ].map(({ updatedAt }) => Date.parse(updatedAt));
+  ];
+  const confirmedTime = state.outbox.confirmedTimes.find(
+    time => time.userId === userId && time.alertId === alertId,
+  );
+  return [...checkIns.map(({ updatedAt }) => Date.parse(updatedAt)), confirmedTime?.timeMs ?? 0];
 }
 
 /** Persists a check-in, then tries to send it. */

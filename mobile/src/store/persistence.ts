@@ -2,8 +2,11 @@ import { accountSchema } from '@frostcall/contract';
 import type { Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { z } from 'zod';
-import type { KeyValueStorage } from '../device/device-services';
+import type { KeyValueStorage } from '../device/store-services';
+import { notificationsSlice } from './notifications-slice';
 import { confirmedTimeSchema, outboxItemSchema } from './outbox-slice';
+import { sessionSlice } from './session-slice';
+import { settingsSlice } from './settings-slice';
 
 /** Increment it when a stored shape changes, and convert the older shape in that key's schema. */
 const STORAGE_VERSION = 1;
@@ -21,16 +24,26 @@ export const storedOutboxSchema = z.object({
   confirmedTimes: createLenientArraySchema(confirmedTimeSchema),
 });
 
+/** A field that the stored slice lacks takes its initial value. */
+function createSliceSchema(slice: { getInitialState(): object }, shape = {}): z.ZodType<object> {
+  return z
+    .looseObject(shape)
+    .catch({})
+    .transform(values => ({ ...slice.getInitialState(), ...values }));
+}
+
 export const storedRootSchema = z.object({
-  session: z.looseObject({ account: accountSchema.nullable().catch(null) }).optional(),
-  settings: z.looseObject({}).optional(),
-  notifications: z.looseObject({}).optional(),
+  session: createSliceSchema(sessionSlice, { account: accountSchema.nullable() }),
+  settings: createSliceSchema(settingsSlice),
+  notifications: createSliceSchema(notificationsSlice),
 });
+
+export type WriteListener = (result: { key: string; hasFailed: boolean }) => void;
 
 /** Reports the result of each write in place of rejecting. */
 export function createMonitoredStorage(
   storage: KeyValueStorage,
-  onWriteEnded: (result: { key: string; hasFailed: boolean }) => void,
+  onWriteEnded: WriteListener,
 ): KeyValueStorage {
   const readKeys = new Set<string>();
 
@@ -51,6 +64,23 @@ export function createMonitoredStorage(
         () => onWriteEnded({ key, hasFailed: false }),
         () => onWriteEnded({ key, hasFailed: true }),
       ),
+    removeItem: key => storage.removeItem(key),
+  };
+}
+
+/** For data that the server can send again: a value that cannot be read or replaced is dropped. */
+export function createDisposableStorage(storage: KeyValueStorage): KeyValueStorage {
+  return {
+    getItem: key => storage.getItem(key).catch(() => null),
+    async setItem(key, value) {
+      try {
+        await storage.setItem(key, value);
+      } catch (error) {
+        // The previous value may belong to a user who has signed out.
+        await storage.removeItem(key);
+        throw error;
+      }
+    },
     removeItem: key => storage.removeItem(key),
   };
 }

@@ -11,6 +11,12 @@ import { SeverityBadge } from './SeverityBadge';
 
 type SummarizedAlert = SentAlert | MapAlert;
 
+interface AlertSummaryProps {
+  alert: SummarizedAlert;
+  /** Truncates the title and the site line. */
+  maxLineCount?: number;
+}
+
 function formatPhase(alert: SummarizedAlert, now: Date): string {
   const phase = getAlertPhase(alert, now);
   if (phase === 'replaced') return t('alerts.phase.replaced');
@@ -21,7 +27,7 @@ function formatPhase(alert: SummarizedAlert, now: Date): string {
 }
 
 /** The top of an alert's card: severity, age, title, site and time line. */
-export function AlertSummary({ alert }: { alert: SummarizedAlert }): ReactElement {
+export function AlertSummary({ alert, maxLineCount }: AlertSummaryProps): ReactElement {
   const now = useNow();
   return (
     <View style={styles.summary}>
@@ -31,12 +37,19 @@ export function AlertSummary({ alert }: { alert: SummarizedAlert }): ReactElemen
           {formatRelativeTime(alert.sentAt, now)}
         </Text>
       </View>
-      <Text variant="cardTitle">{alert.title}</Text>
+      <Text variant="cardTitle" numberOfLines={maxLineCount}>
+        {alert.title}
+      </Text>
       <View style={styles.site}>
         <View style={styles.siteIcon}>
           <Icon name="map-marker-outline" size={16} />
         </View>
-        <Text variant="secondary" color="secondary" style={styles.siteText}>
+        <Text
+          variant="secondary"
+          color="secondary"
+          numberOfLines={maxLineCount}
+          style={styles.siteText}
+        >
           {`${alert.siteName} · ${formatPhase(alert, now)}`}
         </Text>
       </View>

@@ -44,14 +44,20 @@ function renderBadge({ response, updatedAt, syncStatus }: CheckInState): ReactEl
   );
 }
 
-export function CheckInBadge({ state }: { state: CheckInState }): ReactElement {
+interface CheckInBadgeProps {
+  state: CheckInState;
+  /** Pass false where a notice already explains that the check-in is queued. */
+  hasHint?: boolean;
+}
+
+export function CheckInBadge({ state, hasHint = true }: CheckInBadgeProps): ReactElement {
   const scale = useConfirmationScale(state.syncStatus === 'sent');
   return (
     <View style={styles.container}>
       <Animated.View style={[styles.badge, { transform: [{ scale }] }]}>
         {renderBadge(state)}
       </Animated.View>
-      {state.syncStatus === 'queued' && (
+      {hasHint && state.syncStatus === 'queued' && (
         <Text variant="caption" color="caption">
           {t('alerts.checkIn.queuedHint')}
         </Text>

@@ -16,7 +16,7 @@ interface CheckInButtonsProps {
   selectedResponse?: CheckInResponse;
   /** "I need help" is sent from a confirmation sheet, which the screen owns. */
   onRequestHelp: () => void;
-  /** For a card. */
+  /** For a card or a short window. */
   isCompact?: boolean;
 }
 

@@ -56,6 +56,7 @@ export const alertsStrings = {
     note: 'Note (optional)',
     notePlaceholder: 'Where are you, and what do you need?',
     send: 'Send help request',
+    safeNow: "I'm safe now",
     open: 'Sent to your safety team',
     openHint: 'Waiting for a safety lead to respond.',
     acknowledged: '{{leadName}} is handling your request',
@@ -68,8 +69,8 @@ export const alertsStrings = {
   },
   outbox: {
     unsentHelpTitle: 'Not sent yet',
-    unsentHelpMessage: "Your help request hasn't reached anyone. We keep trying.",
-    signedOutHelpMessage: "Your help request hasn't reached anyone. Sign in to send it.",
+    unsentHelpMessage: "Your help request hasn't gone through. We keep trying.",
+    signedOutHelpMessage: "Your help request hasn't gone through. Sign in to send it.",
     unsentHelpTab: 'Alerts, help request not sent yet',
     rejected: {
       help: "Your help request wasn't delivered",

@@ -58,6 +58,7 @@ export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetai
   return (
     <View style={styles.screen}>
       <FocusedStatusBar isOnDarkBackground />
+      <View style={styles.overscroll} />
       <View style={[styles.topBar, { paddingTop: insets.top }]}>
         <IconButton
           icon="chevron-left"
@@ -71,12 +72,14 @@ export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetai
         ref={scrollView}
         contentContainerStyle={styles.scrollContent}
         keyboardShouldPersistTaps="handled"
-        refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.caption} />}
+        refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.onHeader} />}
       >
         <LinearGradient colors={[colors.headerStart, colors.headerEnd]} style={styles.gradient}>
-          <View style={styles.watermark}>
-            <SnowflakeWatermark size={170} />
-          </View>
+          {alert && (
+            <View style={styles.watermark}>
+              <SnowflakeWatermark size={140} />
+            </View>
+          )}
           <View style={styles.heading}>{alert && <DetailHeading alert={alert} />}</View>
         </LinearGradient>
         <HeroSheet>
@@ -93,7 +96,16 @@ export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetai
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  topBar: { paddingHorizontal: spacing.xs, backgroundColor: colors.headerStart },
+  // Lies behind the top bar, and behind the gap that a pull to refresh opens.
+  overscroll: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: '50%',
+    backgroundColor: colors.headerStart,
+  },
+  topBar: { paddingHorizontal: spacing.xs },
   scrollContent: { flexGrow: 1 },
   gradient: { overflow: 'hidden' },
   watermark: { position: 'absolute', top: 0, right: -32 },

@@ -1,8 +1,9 @@
 import { buildSentAlert, buildSite, getRelativeTime } from '@frostcall/dev/api-stub/builders';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, renderFeed, waitForIdleQueries } from '../../../test/render-feed';
+import { sendOutbox } from '../../store/outbox-thunks';
 
 test('an empty feed says that there are no alerts, below the emergency banner', async () => {
   await renderApp();
@@ -86,6 +87,27 @@ test('a check-in on the card is confirmed and announced without a refetch', asyn
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Checked in: I'm safe");
   expect(app.stub.getRequests('listAlerts')).toHaveLength(requestCount);
 });
+
+test.each([
+  { shouldReduceMotion: false, expectedCount: 1 },
+  { shouldReduceMotion: true, expectedCount: 0 },
+])(
+  'a confirmation runs $expectedCount animations when Reduce Motion is $shouldReduceMotion',
+  async ({ shouldReduceMotion, expectedCount }) => {
+    jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(shouldReduceMotion);
+    const app = await renderFeed([buildSentAlert()]);
+    app.stub.failRoute('putCheckIn');
+    await pressButton('Got it');
+    await screen.findByText(/^Got it · Queued at/);
+    const startSpring = jest.spyOn(Animated, 'spring').mockClear();
+
+    app.stub.restoreRoute('putCheckIn');
+    await app.runtime.store.dispatch(sendOutbox());
+
+    await screen.findByText(/^Got it · \d/);
+    await waitFor(() => expect(startSpring).toHaveBeenCalledTimes(expectedCount));
+  },
+);
 
 test('a refetch that started before a check-in does not revert it', async () => {
   const alert = buildSentAlert();

@@ -1,7 +1,6 @@
 import type { SentAlert } from '@frostcall/contract';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { HelpRequestSheet } from '../../components/alerts/HelpRequestSheet';
 import { HeroScreen } from '../../components/common/HeroScreen';
@@ -14,23 +13,18 @@ import { UnsentHelpNotice } from '../../components/outbox/UnsentHelpNotice';
 import { SetupChecklist } from '../../components/setup/SetupChecklist';
 import { useCachedFeed, useCachedSites } from '../../hooks/useCachedQueries';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import type { TabParamList } from '../../navigation/types';
 import { useAlertReceipts } from '../../notifications/useAlertReceipts';
 import { useAppSelector } from '../../store/hooks';
-import { selectHasUnsentHelp } from '../../store/outbox-selectors';
+import { selectHasUnsentHelp, selectRejectedItems } from '../../store/outbox-selectors';
 import { selectIsLead } from '../../store/session-slice';
-import { useTheme } from '../../theme/theme-context';
 import { spacing } from '../../theme/tokens';
 import { AlertCard } from './feed/AlertCard';
 import { FeedHeader } from './feed/FeedHeader';
 import { EmptyFeed, NextPageStatus } from './feed/FeedPlaceholders';
 import { SiteChips } from './feed/SiteChips';
+import { useUndeliveredHelpBadge } from './feed/useUndeliveredHelpBadge';
 
-export function AlertFeedScreen({
-  navigation,
-}: BottomTabScreenProps<TabParamList, 'Alerts'>): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+export function AlertFeedScreen(): ReactElement {
   const isLead = useAppSelector(selectIsLead);
   const hasUnsentHelp = useAppSelector(selectHasUnsentHelp);
   const { data: sites = [] } = useCachedSites();
@@ -49,15 +43,14 @@ export function AlertFeedScreen({
     [],
   );
 
+  // A rejection is shown above the first card, wherever the user has scrolled to.
+  const list = useRef<FlatList<SentAlert>>(null);
+  const rejectedCount = useAppSelector(selectRejectedItems).length;
   useEffect(() => {
-    navigation.setOptions({
-      tabBarBadge: hasUnsentHelp ? '!' : undefined,
-      tabBarBadgeStyle: { top: 0, color: colors.onFill, backgroundColor: colors.dangerFill },
-      tabBarAccessibilityLabel: t(
-        hasUnsentHelp ? 'alerts.outbox.unsentHelpTab' : 'common.tabs.Alerts',
-      ),
-    });
-  }, [navigation, hasUnsentHelp, colors, t]);
+    if (rejectedCount > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [rejectedCount]);
+  useScrollToTop(list);
+  useUndeliveredHelpBadge();
 
   return (
     <HeroScreen header={<FeedHeader alerts={allAlerts} sites={sites} />}>
@@ -67,6 +60,7 @@ export function AlertFeedScreen({
         </View>
       )}
       <FlatList
+        ref={list}
         {...pullToRefresh}
         data={query.data}
         renderItem={({ item }) => <AlertCard alert={item} onRequestHelp={openHelpSheet} />}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { OfficialTextSheet } from '../../../components/alerts/OfficialTextSheet';
 import { Icon } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
-import { ListRow } from '../../../components/common/ListRow';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { formatDayAndTime } from '../../../i18n/format-time';
@@ -16,6 +15,19 @@ interface AlertSourceProps {
   alert: SentAlertDetail;
   /** True while the official text may still arrive. */
   isLoading: boolean;
+}
+
+function FactRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible style={useStyles().fact}>
+      <Text variant="secondary" color="secondary">
+        {label}
+      </Text>
+      <Text variant="secondary" weight="medium">
+        {value}
+      </Text>
+    </View>
+  );
 }
 
 /** The attribution, the way to the official text, and the source's name and times. */
@@ -50,15 +62,15 @@ export function AlertSource({ alert, isLoading }: AlertSourceProps): ReactElemen
       </View>
       {sourceEvent && (
         <ListGroup>
-          <ListRow
-            title={t('alerts.detail.source')}
+          <FactRow
+            label={t('alerts.detail.source')}
             value={t(`common.source.${sourceEvent.source}`)}
           />
-          <ListRow
-            title={t('alerts.detail.effective')}
+          <FactRow
+            label={t('alerts.detail.effective')}
             value={formatSiteTime(officialText?.effective ?? sourceEvent.startsAt)}
           />
-          <ListRow title={t('alerts.detail.expires')} value={formatSiteTime(sourceEvent.endsAt)} />
+          <FactRow label={t('alerts.detail.expires')} value={formatSiteTime(sourceEvent.endsAt)} />
         </ListGroup>
       )}
       {sourceEvent && officialText && (
@@ -84,4 +96,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.muted,
   },
   text: { flex: 1, gap: 2 },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    padding: spacing.md,
+  },
 }));

@@ -1,6 +1,7 @@
 import type { SentAlert } from '@frostcall/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { CheckInBadge } from '../../../components/alerts/CheckInBadge';
 import { CheckInButtons } from '../../../components/alerts/CheckInButtons';
 import { HelpRequestSheet } from '../../../components/alerts/HelpRequestSheet';
@@ -9,9 +10,13 @@ import { Footer } from '../../../components/common/Footer';
 import { Text } from '../../../components/common/Text';
 import { UnsentHelpNotice } from '../../../components/outbox/UnsentHelpNotice';
 
+/** In points at the default text size. A shorter window gets compact buttons. */
+const MIN_FULL_SIZE_HEIGHT = 640;
+
 export function CheckInFooter({ alert }: { alert: SentAlert }): ReactElement {
   const { t } = useTranslation();
   const checkInState = useCheckInState(alert);
+  const { height, fontScale } = useWindowDimensions();
   const [isHelpSheetVisible, setIsHelpSheetVisible] = useState(false);
 
   return (
@@ -19,7 +24,7 @@ export function CheckInFooter({ alert }: { alert: SentAlert }): ReactElement {
       <Footer>
         <UnsentHelpNotice />
         {checkInState ? (
-          <CheckInBadge state={checkInState} />
+          <CheckInBadge state={checkInState} hasHint={checkInState.response !== 'need_help'} />
         ) : (
           <Text variant="secondary" weight="semibold" color="secondary" maxFontSizeMultiplier={1.5}>
             {t('alerts.checkIn.prompt')}
@@ -28,6 +33,7 @@ export function CheckInFooter({ alert }: { alert: SentAlert }): ReactElement {
         <CheckInButtons
           alertId={alert.id}
           selectedResponse={checkInState?.response}
+          isCompact={height / fontScale < MIN_FULL_SIZE_HEIGHT}
           onRequestHelp={() => setIsHelpSheetVisible(true)}
         />
       </Footer>

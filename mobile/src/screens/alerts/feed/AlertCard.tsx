@@ -7,13 +7,16 @@ import { AlertSummary } from '../../../components/alerts/AlertSummary';
 import { CheckInBadge } from '../../../components/alerts/CheckInBadge';
 import { CheckInButtons } from '../../../components/alerts/CheckInButtons';
 import { HelpRequestStatus } from '../../../components/alerts/HelpRequestStatus';
+import { RESPONSE_STYLES } from '../../../components/alerts/response-styles';
 import { useCheckInState } from '../../../components/alerts/useCheckInState';
 import { Badge } from '../../../components/common/Badge';
+import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Divider } from '../../../components/common/ListGroup';
 import { Touchable } from '../../../components/common/Touchable';
 import { useNow } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { submitCheckIn } from '../../../store/outbox-thunks';
 import { selectIsLead } from '../../../store/session-slice';
 import { spacing } from '../../../theme/tokens';
 import { ViewCheckInsRow } from '../ViewCheckInsRow';
@@ -29,6 +32,7 @@ export const AlertCard = memo(function AlertCard({
 }: AlertCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const isLead = useAppSelector(selectIsLead);
   const checkInState = useCheckInState(alert);
   const phase = getAlertPhase(alert, useNow());
@@ -48,6 +52,16 @@ export const AlertCard = memo(function AlertCard({
       {checkInState?.helpRequest && (
         <View style={styles.section}>
           <HelpRequestStatus request={checkInState.helpRequest} />
+          {checkInState.helpRequest.status !== 'resolved' && checkInState.response !== 'safe' && (
+            <Button
+              label={t('alerts.help.safeNow')}
+              variant="outlined"
+              tone="success"
+              icon={RESPONSE_STYLES.safe.icon}
+              isCompact
+              onPress={() => void dispatch(submitCheckIn({ alertId: alert.id, response: 'safe' }))}
+            />
+          )}
         </View>
       )}
       {!checkInState && isInEffect && (
@@ -67,5 +81,10 @@ export const AlertCard = memo(function AlertCard({
 
 const styles = StyleSheet.create({
   summary: { padding: spacing.base, gap: 10 },
-  section: { marginTop: -spacing.xs, paddingHorizontal: spacing.base, paddingBottom: spacing.base },
+  section: {
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.base,
+    paddingBottom: spacing.base,
+  },
 });
