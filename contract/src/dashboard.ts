@@ -52,7 +52,11 @@ export const dashboardSchema = createPageSchema(dashboardRowSchema).extend({
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
-export const reminderResultSchema = z.object({ remindedCount: z.int() });
+export const reminderResultSchema = z.object({
+  remindedCount: z.int(),
+  /** Members with no response who have turned notifications off, and so get no reminder. */
+  mutedCount: z.int(),
+});
 export type ReminderResult = z.infer<typeof reminderResultSchema>;
 
 export const dashboardRoutes = {

@@ -83,7 +83,7 @@ export function createCheckInStub(
       },
       remindMembers() {
         dashboard.nextReminderAt = getRelativeTime(REMINDER_INTERVAL_MINUTES);
-        return { remindedCount: countResponses(dashboard.rows).no_response };
+        return { remindedCount: countResponses(dashboard.rows).no_response, mutedCount: 0 };
       },
       listHelpRequests: ({ query }) =>
         paginateItems(

@@ -40,9 +40,11 @@ export const dashboardStrings = {
     action_one: 'Remind {{count, number}} person',
     action_other: 'Remind {{count, number}} people',
     wait: 'Remind again at {{time}}',
-    sent_zero: 'Everyone has responded.',
+    sent_zero: 'No reminder was sent.',
     sent_one: 'Reminder sent to {{count, number}} person.',
     sent_other: 'Reminder sent to {{count, number}} people.',
+    muted_one: "{{count, number}} person has notifications off and wasn't reminded.",
+    muted_other: "{{count, number}} people have notifications off and weren't reminded.",
     offline: 'Connect to respond or send a reminder.',
   },
   help: {

@@ -138,6 +138,18 @@ test('Remind is disabled until the next reminder is allowed', async () => {
   expect(await screen.findByRole('button', { name: /^Remind again at/ })).toBeDisabled();
 });
 
+test('Remind says how many people have notifications off', async () => {
+  await openDashboard(buildNumberedRows(3), stub => {
+    stub.handlers.remindMembers = () => ({ remindedCount: 2, mutedCount: 1 });
+  });
+
+  await pressButton('Remind 3 people');
+
+  expect(
+    await screen.findByText(/sent to 2 people. 1 person has notifications off/),
+  ).toBeOnTheScreen();
+});
+
 test('offline, the rows stay and the actions are disabled', async () => {
   const app = await openDashboard([buildHelpRow(buildHelpRequest()), buildDashboardRow()]);
   await screen.findByText('June Lee');

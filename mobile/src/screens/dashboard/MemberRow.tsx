@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  // With large text, the badge wraps below the name.
+  // With a long name or large text, the badge wraps below the text.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  text: { flexGrow: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -29,8 +29,10 @@ export function RemindButton({
 
   async function handlePress(): Promise<void> {
     const { data, error } = await remindMembers(alertId);
-    if (data) showToast('success', t('dashboard.remind.sent', { count: data.remindedCount }));
-    else showToast('error', getErrorMessage(error));
+    if (!data) return showToast('error', getErrorMessage(error));
+    const sentMessage = t('dashboard.remind.sent', { count: data.remindedCount });
+    if (data.mutedCount === 0) return showToast('success', sentMessage);
+    showToast('info', `${sentMessage} ${t('dashboard.remind.muted', { count: data.mutedCount })}`);
   }
 
   return (

@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createCheckInScenario, MINUTE_MS } from '../../../test/check-in-scenario';
 import { setUpServer } from '../../../test/setup-server';
+import { users } from '../account/schema';
 
 const server = await setUpServer();
 
@@ -8,7 +10,7 @@ test('a reminder goes by push and email to those with no response', async () => 
   const { lead, employee, alert, checkIn, listPushes } = await createCheckInScenario(server);
   await checkIn('safe', { member: lead });
 
-  expect(await lead.remindMembers({ params: alert })).toEqual({ remindedCount: 1 });
+  expect(await lead.remindMembers({ params: alert })).toEqual({ remindedCount: 1, mutedCount: 0 });
 
   expect(await listPushes('reminder')).toMatchObject([{ userIds: [employee.userId] }]);
   expect(server.smtp.getEmailsTo(employee.email)).toHaveLength(1);
@@ -53,7 +55,19 @@ test('with nobody to remind, the interval does not start', async () => {
   await checkIn('safe');
   await checkIn('safe', { member: lead });
 
-  expect(await lead.remindMembers({ params: alert })).toEqual({ remindedCount: 0 });
+  expect(await lead.remindMembers({ params: alert })).toEqual({ remindedCount: 0, mutedCount: 0 });
 
   expect((await lead.listCheckIns({ params: alert })).nextReminderAt).toBeNull();
+});
+
+test('a member with notifications off is reported as muted, not as reminded', async () => {
+  const { lead, employee, alert, listPushes } = await createCheckInScenario(server);
+  await server.context.db
+    .update(users)
+    .set({ notificationsEnabled: false })
+    .where(eq(users.id, employee.userId));
+
+  expect(await lead.remindMembers({ params: alert })).toEqual({ remindedCount: 1, mutedCount: 1 });
+
+  expect(await listPushes('reminder')).toMatchObject([{ userIds: [lead.userId] }]);
 });

@@ -9,13 +9,14 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { lte } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import type { Executor } from '../../infrastructure/db/database';
 import { enqueueJob, type Job } from '../../infrastructure/jobs/job';
 import { findSentAlert } from '../alerts/sent-alerts';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Actor } from '../auth/caller';
 import { enqueueReminderEmails } from '../delivery/member-emails';
 import { getAlertSummary } from './alert-summary';
-import { listRoster } from './roster';
+import { listRoster, type SiteAlert } from './roster';
 import { reminders } from './schema';
 
 const reminderPushSchema = z.object({ alertId: idSchema, remindedAtMs: z.int() });
@@ -31,6 +32,17 @@ export function getNextReminderTime(remindedAt: Date): Date {
   return addMinutes(remindedAt, REMINDER_INTERVAL_MINUTES);
 }
 
+async function listReminderRecipients(
+  executor: Executor,
+  alert: SiteAlert,
+): Promise<{ userIds: string[]; mutedCount: number }> {
+  const members = await listRoster(executor, alert, { response: 'no_response' });
+  const userIds = members
+    .filter(member => member.notificationsEnabled)
+    .map(member => member.userId);
+  return { userIds, mutedCount: members.length - userIds.length };
+}
+
 /** Notifies the members with no response. A call that finds none does not start the interval. */
 export async function remindMembers(
   { db, clock, realtime }: Context,
@@ -38,8 +50,8 @@ export async function remindMembers(
   alertId: string,
 ): Promise<ReminderResult> {
   const alert = await getAlertSummary(db, caller, alertId);
-  const members = await listRoster(db, alert, { response: 'no_response' });
-  if (members.length === 0) return { remindedCount: 0 };
+  const { userIds, mutedCount } = await listReminderRecipients(db, alert);
+  if (userIds.length === 0) return { remindedCount: 0, mutedCount };
 
   await db.transaction(async transaction => {
     const now = clock.now();
@@ -63,19 +75,15 @@ export async function remindMembers(
         alertId,
         type: 'reminded',
         actorUserId: caller.userId,
-        details: { recipientCount: members.length },
+        details: { recipientCount: userIds.length },
         createdAt: now,
       },
     ]);
     await enqueueJob(transaction, pushReminderJob, { alertId, remindedAtMs: now.getTime() });
-    await enqueueReminderEmails(
-      transaction,
-      alertId,
-      members.map(member => member.userId),
-    );
+    await enqueueReminderEmails(transaction, alertId, userIds);
   });
   realtime.emitToSiteLeads(alert.siteId, 'checkin:updated', { alertId });
-  return { remindedCount: members.length };
+  return { remindedCount: userIds.length, mutedCount };
 }
 
 export async function pushReminder(
@@ -84,16 +92,13 @@ export async function pushReminder(
 ): Promise<void> {
   const alert = await findSentAlert(db, alertId);
   if (!alert) return;
-  const members = await listRoster(db, alert, { response: 'no_response' });
-  await pushSender.send(
-    members.filter(member => member.notificationsEnabled).map(member => member.userId),
-    {
-      id: `reminder.${alertId}.${remindedAtMs}`,
-      kind: 'reminder',
-      alertId,
-      title: 'Please check in',
-      body: `${alert.siteName} · ${alert.title}`,
-      severity: alert.severity,
-    },
-  );
+  const { userIds } = await listReminderRecipients(db, alert);
+  await pushSender.send(userIds, {
+    id: `reminder.${alertId}.${remindedAtMs}`,
+    kind: 'reminder',
+    alertId,
+    title: 'Please check in',
+    body: `${alert.siteName} · ${alert.title}`,
+    severity: alert.severity,
+  });
 }

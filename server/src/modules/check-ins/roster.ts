@@ -7,7 +7,7 @@ import { memberships } from '../memberships/schema';
 import { isActiveSiteMember } from '../memberships/site-members';
 import { checkIns, helpRequests } from './schema';
 
-interface SiteAlert {
+export interface SiteAlert {
   id: string;
   siteId: string;
 }
