@@ -7,6 +7,7 @@ import {
   buildHelpRequest,
   buildHelpRow,
 } from '@frostcall/dev/api-stub/check-in-builders';
+import { buildDelivery } from '@frostcall/dev/api-stub/modules/delivery';
 import type { Page } from '@playwright/test';
 import { getVisibleText, navigateTo } from '../support/app-page';
 import { captureScene } from './capture';
@@ -27,6 +28,8 @@ function addHelpRequests({ records }: ApiStub, requests: HelpRequest[]) {
 }
 
 function prepareStorm(stub: ApiStub) {
+  const delivery = buildDelivery(alert.id);
+  stub.records.deliveries.set(delivery.id, delivery);
   stub.records.alerts.set(alert.id, alert);
   stub.records.dashboard.rows = [
     buildDashboardRow({ displayName: 'Amir Khan', emailedAt: getRelativeTime(-2) }),
