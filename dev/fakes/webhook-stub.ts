@@ -2,7 +2,7 @@ import {
   createWebhookClient,
   type WebhookClient,
 } from '@frostcall/server/infrastructure/webhook/webhook-client';
-import Fastify from 'fastify';
+import Fastify, { type FastifyReply } from 'fastify';
 
 export interface WebhookPost {
   /** The URL that the server posted to, before it was redirected to the stub. */
@@ -20,19 +20,22 @@ export interface WebhookStub {
   getPostsTo(url: string): WebhookPost[];
   /** Replies for the next posts to `url`, in order. Later posts succeed. */
   queueReplies(url: string, replies: WebhookReply[]): void;
+  /** Answers every stalled post with a success. */
+  releaseStalledPosts(): void;
   close(): Promise<void>;
 }
 
 export async function startWebhookStub(): Promise<WebhookStub> {
   const posts: WebhookPost[] = [];
   const queuedReplies = new Map<string, WebhookReply[]>();
+  const stalledReplies: FastifyReply[] = [];
   const app = Fastify({ forceCloseConnections: true });
 
   app.post<{ Querystring: { url: string } }>('/', (request, reply) => {
     const { url } = request.query;
     posts.push({ url, payload: request.body, receivedAt: new Date() });
     const nextReply = queuedReplies.get(url)?.shift() ?? { status: 200, body: 'ok' };
-    if (nextReply === 'stall') return;
+    if (nextReply === 'stall') return void stalledReplies.push(reply);
     void reply
       .status(nextReply.status)
       .headers(nextReply.headers ?? {})
@@ -44,6 +47,7 @@ export async function startWebhookStub(): Promise<WebhookStub> {
     posts,
     getPostsTo: url => posts.filter(post => post.url === url),
     queueReplies: (url, replies) => void queuedReplies.set(url, [...replies]),
+    releaseStalledPosts: () => stalledReplies.splice(0).forEach(reply => void reply.send('ok')),
     close: () => app.close(),
   };
 }

@@ -21,12 +21,7 @@ export function ChannelHeading({ type, target, trailing }: ChannelHeadingProps):
       <IconTile icon={CHANNEL_ICONS[type]} />
       <View accessible style={styles.text}>
         <Text weight="semibold">{t(`channels.type.${type}`)}</Text>
-        <Text
-          variant="caption"
-          color="caption"
-          numberOfLines={type === 'email' ? 2 : 1}
-          ellipsizeMode={type === 'email' ? 'tail' : 'middle'}
-        >
+        <Text variant="caption" color="caption" numberOfLines={1} ellipsizeMode="middle">
           {target === null ? t('delivery.deletedChannel') : summarizeTarget(type, target)}
         </Text>
       </View>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertDraft } from '@frostcall/dev/seed/factories';
-import { expect, test } from 'vitest';
+import { waitUntil } from '@frostcall/dev/testing/wait-until';
+import { expect, onTestFinished, test } from 'vitest';
 import {
   addChannel,
   ALL_DELIVERY_TYPES,
@@ -11,7 +12,7 @@ import { setUpServer } from '../../../test/setup-server';
 import { enqueueReminderEmails } from './member-emails';
 import { sendAlert } from './send-alert';
 
-const server = await setUpServer();
+const server = await setUpServer({ webhookTimeoutMs: 120_000 });
 
 async function createSiteWithChannels() {
   const records = await server.createOrganization();
@@ -33,6 +34,22 @@ test('an approved alert reaches every channel once, also when its job runs again
   expect(server.webhooks.getPostsTo(records.teams.target)).toHaveLength(1);
   expect(getAlertEmails(server, records.email.target, alert)).toHaveLength(1);
   expect(getAlertEmails(server, records.employee.email, alert)).toHaveLength(1);
+});
+
+test('a stalled channel delays no other channel and no push', async () => {
+  const records = await createSiteWithChannels();
+  server.webhooks.queueReplies(records.slack.target, ['stall']);
+  onTestFinished(() => server.webhooks.releaseStalledPosts());
+
+  const alert = await approveAlert(server, records);
+  await waitUntil(() => server.webhooks.getPostsTo(records.slack.target).length === 1);
+  await waitUntil(() => server.webhooks.getPostsTo(records.teams.target).length === 1);
+  await waitUntil(() => getAlertEmails(server, records.email.target, alert).length === 1);
+  await waitUntil(() => server.pushes.some(push => push.payload.id === alert.id));
+
+  expect((await records.lead.listDeliveries({ params: alert })).items).toContainEqual(
+    expect.objectContaining({ channelType: 'slack', status: 'pending' }),
+  );
 });
 
 test('only the chosen delivery types are used', async () => {
