@@ -63,6 +63,14 @@ captureScene('map-intro', {
   },
 });
 
+captureScene('map-intro-loading', {
+  prepare: stub => stub.stallRoute('listSites'),
+  async show(page) {
+    await openTab(page, 'Map');
+    await page.getByText('Tap to skip').waitFor();
+  },
+});
+
 captureMapScene('map-storms', addTwoStorms);
 captureMapScene('map-dark-style', addTwoStorms, page =>
   page.getByRole('radio', { name: 'Dark' }).click(),

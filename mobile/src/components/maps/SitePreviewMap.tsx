@@ -48,6 +48,14 @@ export function SitePreviewMap({ lat, lon, name, isHub }: SitePreviewMapProps): 
 
   return (
     <View style={styles.container}>
+      {problem && (
+        <Notice
+          tone="warning"
+          icon="map-marker-alert-outline"
+          title={t('map.preview.outsideTitle')}
+          message={t(`map.preview.${problem}Message`, { lat: -lat, lon: -lon })}
+        />
+      )}
       {isAvailable && (
         <View
           accessible
@@ -65,14 +73,6 @@ export function SitePreviewMap({ lat, lon, name, isHub }: SitePreviewMapProps): 
             isInteractive={false}
           />
         </View>
-      )}
-      {problem && (
-        <Notice
-          tone="warning"
-          icon="map-marker-alert-outline"
-          title={t('map.preview.outsideTitle')}
-          message={t(`map.preview.${problem}Message`, { lat: -lat, lon: -lon })}
-        />
       )}
     </View>
   );

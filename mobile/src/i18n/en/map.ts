@@ -40,7 +40,7 @@ export const mapStrings = {
     openAlert: 'Opens the alert',
     siteHasNoAlerts: 'No active alerts',
     noAlertsTitle: 'No active alerts',
-    noAlertsMessage: 'Storms appear here once your safety team sends an alert.',
+    noAlertsMessage: "Your safety team's storm alerts appear here.",
     loading: 'Loading alerts',
     loadFailed: "Couldn't load alerts",
   },

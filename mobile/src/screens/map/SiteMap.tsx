@@ -24,8 +24,8 @@ import { useUserPosition } from './useUserPosition';
 const TOP_CONTROLS_HEIGHT = 104;
 /** A card with a one-line title. */
 const MIN_CARD_HEIGHT = 116;
-/** Left free when fitting, so that no pin starts under "Center on me". */
-const CENTER_BUTTON_HEIGHT = 60;
+/** Left free when fitting, half on each side, so that no pin starts under "Center on me". */
+const FIT_CLEARANCE = 110;
 const MIN_FIT_HEIGHT = 120;
 
 interface SiteMapProps {
@@ -49,7 +49,7 @@ export function SiteMap({ sites, content, query }: SiteMapProps): ReactElement {
   const padding = { top: insets.top + TOP_CONTROLS_HEIGHT, bottom: maxCardHeight + spacing.md };
   const { width } = windowSize;
   const mapHeight = windowSize.height - useBottomTabBarHeight();
-  const fitHeight = mapHeight - padding.top - padding.bottom - CENTER_BUTTON_HEIGHT;
+  const fitHeight = mapHeight - padding.top - padding.bottom - FIT_CLEARANCE;
   const camera = useMapCamera(sites, { width, height: Math.max(fitHeight, MIN_FIT_HEIGHT) });
   const { position, isLocating, locateUser } = useUserPosition(coordinate =>
     camera.fitCoordinates([coordinate], 'user'),
