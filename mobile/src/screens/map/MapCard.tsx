@@ -27,7 +27,7 @@ function AlertCard({ alert }: { alert: MapAlert }): ReactElement {
         onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
         style={styles.alert}
       >
-        <AlertSummary alert={alert} />
+        <AlertSummary alert={alert} maxLineCount={2} />
       </Touchable>
     </Card>
   );
