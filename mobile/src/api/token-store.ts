@@ -1,5 +1,5 @@
 import { sessionTokensSchema, type SessionTokens } from '@frostcall/contract';
-import type { KeyValueStorage } from '../device/device-services';
+import type { KeyValueStorage } from '../device/store-services';
 
 const STORAGE_KEY = 'session-tokens';
 
