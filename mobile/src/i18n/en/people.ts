@@ -27,7 +27,7 @@ export const peopleStrings = {
     role: 'Role',
     roleDescription: {
       employee: 'Reads alerts and checks in',
-      lead: 'Also approves alerts and manages sites and people',
+      lead: 'Also approves alerts and manages people',
     },
     sites: 'Sites',
     noSitesError: 'Choose at least one site.',
@@ -99,7 +99,7 @@ export const peopleStrings = {
       sites: { title: 'Sites', description: 'Your site names, separated by semicolons' },
       role: {
         title: 'Role (optional)',
-        description: 'Employee or Safety lead. Empty means Employee',
+        description: 'Safety lead, or empty for Employee',
       },
     },
     limits:

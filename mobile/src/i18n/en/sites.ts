@@ -12,7 +12,7 @@ export const sitesStrings = {
   edit: {
     title: 'Edit site',
     name: 'Name',
-    namePlaceholder: 'Buffalo Hub',
+    namePlaceholder: 'For example, North Depot',
     lat: 'Latitude',
     lon: 'Longitude',
     latError: 'Enter a number from -90 to 90.',

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { INVITE_LIFETIME_DAYS } from '@frostcall/contract';
+import { waitForEmailedLink } from '@frostcall/dev/testing/emailed-link';
 import { describe, expect, test } from 'vitest';
 import { setUpServer } from '../../../test/setup-server';
 import { createTwoSiteOrganization } from '../../../test/two-site-organization';
@@ -20,8 +21,7 @@ async function createInvitee() {
 
 /** Accepts the link in the `emailIndex`th email to `email`. */
 async function acceptInvite(email: string, emailIndex: number) {
-  await server.waitForIdleJobs();
-  const token = /\/invite\/([\w.-]+)/.exec(server.smtp.getEmailsTo(email)[emailIndex]!.text)![1]!;
+  const { token } = await waitForEmailedLink(server.smtp, email, emailIndex);
   return server.anonymous.acceptInvite({
     body: { token, displayName: 'Ana Diaz', password: 'long-enough-password' },
   });

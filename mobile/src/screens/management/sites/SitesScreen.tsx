@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { useListSitesQuery } from '../../../api/sites';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { SectionTitle } from '../../../components/common/ListGroup';
 import { QueryPlaceholder, StaleDataNotice } from '../../../components/common/QueryStates';
 import { SearchField } from '../../../components/common/SearchField';
 import { StackScreen } from '../../../components/common/StackScreen';
+import { useCachedSites } from '../../../hooks/useCachedQueries';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import { listStyles } from '../list-styles';
@@ -16,8 +16,11 @@ import { SiteCard } from './SiteCard';
 
 export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement {
   const { t } = useTranslation();
-  const query = useListSitesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useCachedSites();
   const pullToRefresh = usePullToRefresh(query.refetch);
+  const { refetch } = query;
+  // No socket event reports another lead's edit or a late zone lookup.
+  useEffect(() => void refetch(), [refetch]);
   const [search, setSearch] = useState('');
   const allSites = query.data ?? [];
   const sites = filterSites(allSites, search);

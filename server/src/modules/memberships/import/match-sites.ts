@@ -4,9 +4,9 @@ import type { LeadScope } from '../lead-scope';
 export type SiteScope = Pick<LeadScope, 'siteNames' | 'heldSiteIds'>;
 export type SiteMatch = { siteIds: string[] } | { unknownName: string };
 
-/** Splits before each separator, so that the parts can be joined again. */
+/** Splits before each run of separators, so that the parts can be joined again. */
 function splitAtSeparators(text: string): string[] {
-  return text.split(/(?=[,;|])/);
+  return text.split(/(?<![,;|])(?=[,;|])/);
 }
 
 /**
@@ -24,7 +24,7 @@ export function createSiteMatcher(scope: SiteScope): (cell: string) => SiteMatch
   function findLongestName(parts: string[]): { name: string; partCount: number; id?: string } {
     const name = parts
       .join('')
-      .replace(/^[,;|]/, '')
+      .replace(/^[,;|]+/, '')
       .trim();
     const id = siteIdsByName.get(normalizeSiteName(name));
     if (id || parts.length === 1) return { name, partCount: parts.length, id };

@@ -89,6 +89,7 @@ describe('a row', () => {
     ],
     ['a mailto link', 'mailto:ana@example.com,,Buffalo Hub', { email: 'ana@example.com' }],
     ["the app's name for a role", 'ana@example.com,Safety Lead,Buffalo Hub', { role: 'lead' }],
+    ['a role with a period', 'ana@example.com,Lead.,Buffalo Hub', { role: 'lead' }],
     ['a site without its accent', 'ana@example.com,,Canon City Depot', { siteIds: ['depot'] }],
     ['a typographic apostrophe', 'ana@example.com,,"O’Hare Yard, North"', { siteIds: ['yard'] }],
     [
@@ -115,6 +116,17 @@ describe('a row', () => {
     });
   });
 });
+
+test.each(['utf8', 'windows-1252'])(
+  'one accent at the end of long English text in %s is read',
+  async encoding => {
+    const line =
+      'ben@example.com,Buffalo Hub,working in the receiving and distribution department\n';
+    const text = `email,site,notes\n${line.repeat(500)}ana@example.com,Cañon City Depot,`;
+
+    expect((await parseFile(iconv.encode(text, encoding))).skippedRows).toEqual([]);
+  },
+);
 
 test('line numbers count title rows, empty rows and line breaks in cells', async () => {
   const file =

@@ -56,13 +56,13 @@ export function buildSkippedRow(
   };
 }
 
-/** Removes what mail programs and spreadsheets put around an address: `Ana <…>`, `mailto:`, quotes. */
+/** Removes what mail programs and spreadsheets put around an address: `Ana <…>`, `mailto:`, quotes, a comma. */
 function extractAddress(cell: string): string {
   return cell
     .replace(/\p{Cf}/gu, '')
     .trim()
     .replace(/^[^<>@]*<([^<>]*)>$/, '$1')
-    .replace(/^(mailto:|['"])|['"]$/gi, '');
+    .replace(/^(mailto:|['"])|['",;]$/gi, '');
 }
 
 function parseRow(
@@ -84,7 +84,12 @@ function parseRow(
   if (!email) return skipRow(address === '' ? 'missing_email' : 'invalid_email');
 
   const roleCell = getCell(header.roleIndex);
-  const role = ROLES_BY_NAME.get(roleCell.toLowerCase().replace(/[\s"_-]/g, ''));
+  const role = ROLES_BY_NAME.get(
+    roleCell
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[\s"._-]/g, ''),
+  );
   if (role === undefined) return skipRow('unknown_role', roleCell);
 
   const match = matchSites([header.siteIndexes.map(getCell).join(';'), ...extraCells].join(','));

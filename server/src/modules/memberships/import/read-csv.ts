@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { ApiError, LIMITS } from '@frostcall/contract';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
@@ -5,12 +6,28 @@ import Papa from 'papaparse';
 import { isHeaderRow } from './header';
 import { createRowLimitError, hasContent, MAX_HEADER_ROW_COUNT, type TableRow } from './table';
 
+const SAMPLE_LENGTH = 16 * 1024;
+
+/**
+ * chardet takes seconds over 5 MB, so it gets a sample that starts at the first non-ASCII line.
+ * It also reports English UTF-8 text with few accents as Latin-1, so it gets no valid UTF-8.
+ */
+function detectEncoding(file: Buffer): string {
+  if (isUtf8(file)) return 'utf8';
+  const sampleOffset =
+    file.lastIndexOf(
+      '\n',
+      file.findIndex(byte => byte > 0x7f),
+    ) + 1;
+  return chardet.detect(file.subarray(sampleOffset, sampleOffset + SAMPLE_LENGTH)) ?? 'latin1';
+}
+
 /** Site lists and title rows hold separators too, so only the header line is given to the detection. */
 function detectDelimiter(text: string): string | undefined {
   return text
     .trimStart()
     .split(/\n+/, MAX_HEADER_ROW_COUNT)
-    .map(line => Papa.parse<string[]>(line))
+    .map(line => Papa.parse<string[]>(line.slice(0, SAMPLE_LENGTH)))
     .find(({ data }) => isHeaderRow(data[0] ?? []))?.meta.delimiter;
 }
 
@@ -19,7 +36,7 @@ function countLines(cells: string[]): number {
 }
 
 export function readCsvRows(file: Buffer): TableRow[] {
-  const text = iconv.decode(file, chardet.detect(file) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const text = iconv.decode(file, detectEncoding(file)).replace(/\r\n?/g, '\n');
   if (text.includes('\0'))
     throw new ApiError(
       'import_unreadable_file',
