@@ -1,10 +1,10 @@
 import type { ImportRow } from '@frostcall/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/common/Badge';
 import { Text } from '../../../components/common/Text';
-import { listStyles } from '../list-styles';
+import { spacing } from '../../../theme/tokens';
 import { getCategory, getProblem } from './import-categories';
 
 const CATEGORY_TONES = {
@@ -29,23 +29,27 @@ export function ImportRowItem({ row, siteNames }: ImportRowItemProps): ReactElem
     row.siteIds.flatMap(id => siteNames.get(id) ?? []).join('; '),
   ];
   return (
-    <View accessible style={listStyles.row}>
-      <View style={listStyles.rowText}>
-        <Text variant="secondary" weight="semibold" numberOfLines={2}>
-          {row.email || t('people.import.noEmail')}
-        </Text>
-        <Text variant="caption" color="caption" numberOfLines={4}>
+    <View accessible style={styles.row}>
+      <Text variant="secondary" weight="semibold" numberOfLines={2}>
+        {row.email || t('people.import.noEmail')}
+      </Text>
+      <View style={styles.result}>
+        <Badge label={t(`people.import.categories.${category}`)} tone={CATEGORY_TONES[category]} />
+        <Text variant="caption" color="caption" numberOfLines={4} style={styles.details}>
           {details.filter(Boolean).join(' · ')}
         </Text>
-        {problem && (
-          <Text variant="caption" color="danger">
-            {t(`people.import.problems.${problem}`, { value: row.invalidValue ?? '' })}
-          </Text>
-        )}
       </View>
-      <View>
-        <Badge label={t(`people.import.categories.${category}`)} tone={CATEGORY_TONES[category]} />
-      </View>
+      {problem && (
+        <Text variant="secondary" color="danger">
+          {t(`people.import.problems.${problem}`, { value: row.invalidValue ?? '' })}
+        </Text>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.base, paddingVertical: spacing.md, gap: spacing.xs },
+  result: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flex: 1 },
+});

@@ -1,6 +1,7 @@
 import { LIMITS, type ImportRow } from '@frostcall/contract';
 import { buildImportRow } from '@frostcall/dev/api-stub/modules/memberships';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/press-button';
 import { renderApp } from '../../../../test/render-app';
 
 const FILE_TEXT = 'email,sites\nana@example.com,Cañon City Depot';
@@ -22,10 +23,6 @@ async function openImport(rows: ImportRow[] = ROWS) {
   app.device.documentPicker.setTextFile('staff.csv', FILE_TEXT);
   await app.navigate('PeopleImport');
   return app;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test("the preview is a dry run of the file's bytes", async () => {

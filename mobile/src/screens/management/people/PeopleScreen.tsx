@@ -9,15 +9,10 @@ import { Chip, ChipRow } from '../../../components/common/Chip';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { GroupedItem } from '../../../components/common/GroupedItem';
 import { SectionTitle } from '../../../components/common/ListGroup';
-import {
-  OfflineActionNotice,
-  QueryPlaceholder,
-  StaleDataNotice,
-} from '../../../components/common/QueryStates';
+import { QueryPlaceholder, StaleDataNotice } from '../../../components/common/QueryStates';
 import { SearchField } from '../../../components/common/SearchField';
 import { StackScreen } from '../../../components/common/StackScreen';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
@@ -36,28 +31,22 @@ type FilterName = keyof typeof FILTERS;
 
 function PeopleActions({ navigation }: Pick<ScreenProps<'People'>, 'navigation'>): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   return (
-    <>
-      <OfflineActionNotice />
-      <View style={styles.actions}>
-        <Button
-          label={t('people.import.action')}
-          icon="file-upload-outline"
-          variant="tinted"
-          disabled={!isOnline}
-          style={styles.action}
-          onPress={() => navigation.navigate('PeopleImport')}
-        />
-        <Button
-          label={t('people.invite.action')}
-          icon="plus"
-          disabled={!isOnline}
-          style={styles.action}
-          onPress={() => navigation.navigate('PersonInvite')}
-        />
-      </View>
-    </>
+    <View style={styles.actions}>
+      <Button
+        label={t('people.import.action')}
+        icon="file-upload-outline"
+        variant="tinted"
+        style={styles.action}
+        onPress={() => navigation.navigate('PeopleImport')}
+      />
+      <Button
+        label={t('people.invite.action')}
+        icon="plus"
+        style={styles.action}
+        onPress={() => navigation.navigate('PersonInvite')}
+      />
+    </View>
   );
 }
 

@@ -31,7 +31,7 @@ function PersonSummary({ person }: { person: Person }): ReactElement {
   const name = getPersonName(person);
   return (
     <View style={styles.summary}>
-      <Avatar name={name} size={56} />
+      {person.displayName !== null && <Avatar name={name} size={56} />}
       <View style={listStyles.rowText}>
         <Text role="heading" variant="cardTitle">
           {name}

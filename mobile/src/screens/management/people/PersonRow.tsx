@@ -22,7 +22,7 @@ export function PersonRow({ person, isSelf }: { person: Person; isSelf: boolean 
     >
       <Avatar name={name} />
       <View style={listStyles.rowText}>
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={person.displayName ? 2 : 1}>
           {isSelf ? t('people.you', { name }) : name}
         </Text>
         {person.displayName !== null && (

@@ -54,15 +54,13 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
         <IconTile icon={site.isHub ? 'warehouse' : 'map-marker-outline'} />
         <View style={listStyles.rowText}>
           <Text variant="cardTitle">{site.name}</Text>
-          <Text variant="caption" color="caption" numberOfLines={2}>
-            {site.timeZone ? site.zoneCodes.join(' · ') : t('sites.zonesPending')}
-          </Text>
-        </View>
-        {site.isHub && (
-          <View>
-            <Badge label={t('sites.hub')} tone="primary" />
+          <View style={styles.details}>
+            {site.isHub && <Badge label={t('sites.hub')} tone="primary" />}
+            <Text variant="caption" color="caption" numberOfLines={2}>
+              {site.timeZone ? site.zoneCodes.join(' · ') : t('sites.zonesPending')}
+            </Text>
           </View>
-        )}
+        </View>
         <Icon name="chevron-right" size={20} />
       </Touchable>
       {site.rule && (
@@ -75,4 +73,7 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});

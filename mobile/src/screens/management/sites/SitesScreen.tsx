@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { SectionTitle } from '../../../components/common/ListGroup';
 import { QueryPlaceholder, StaleDataNotice } from '../../../components/common/QueryStates';
@@ -11,7 +12,6 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import { listStyles } from '../list-styles';
 import { filterSites, MIN_SEARCHABLE_SITE_COUNT } from '../site-search';
-import { SubmitAction } from '../SubmitAction';
 import { SiteCard } from './SiteCard';
 
 export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement {
@@ -42,7 +42,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement 
     <StackScreen
       isScrollable={false}
       footer={
-        <SubmitAction
+        <Button
           label={t('sites.add')}
           icon="plus"
           onPress={() => navigation.navigate('SiteEdit')}

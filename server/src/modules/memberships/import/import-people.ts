@@ -16,17 +16,18 @@ async function loadPlan(
   executor: Executor,
   scope: LeadScope,
   tableRows: TableRow[],
+  { shouldLock = false } = {},
 ): Promise<ImportPlan> {
   const file = parsePeopleTable(tableRows, scope);
   const emails = file.entries.map(entry => entry.email);
   const { email, role, siteIds, status } = memberships;
-  const members = await executor
+  const query = executor
     .select({ email, role, siteIds, status })
     .from(memberships)
     .where(
       and(eq(memberships.orgId, scope.orgId), sql`${email} = any(${sql.param(emails)}::text[])`),
     );
-  return planImport(file, members, scope);
+  return planImport(file, await (shouldLock ? query.for('no key update') : query), scope);
 }
 
 /** One parameter holds every row, so the statement count does not grow with the file. */
@@ -73,7 +74,8 @@ export async function importPeople(
 
   const now = clock.now();
   const { rows, changedUserIds } = await db.transaction(async transaction => {
-    const plan = await loadPlan(transaction, await lockLeadScope(transaction, caller), tableRows);
+    const scope = await lockLeadScope(transaction, caller);
+    const plan = await loadPlan(transaction, scope, tableRows, { shouldLock: true });
     return {
       rows: plan.rows,
       changedUserIds: await applyPlan(transaction, caller.orgId, plan, now),
