@@ -61,7 +61,7 @@ describe('the people list', () => {
 
     await pressButton('Show more');
 
-    await waitFor(() => expect(screen.queryByText('Show more')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Show more')).not.toBeOnTheScreen());
     expect(stub.getRequests('listPeople').at(-1)).toMatchObject({ query: { cursor: '50' } });
   });
 
