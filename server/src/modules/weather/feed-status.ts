@@ -14,8 +14,8 @@ const STALE_AFTER_MS = 5 * 60_000;
 /** Returns the status of each of `sources`, including one that has never been polled. */
 export async function getFeedStatuses(
   executor: Executor,
-  now: Date = new Date(),
-  sources: WeatherSource[] = ['nws'],
+  now: Date,
+  sources: WeatherSource[],
 ): Promise<FeedStatus[]> {
   const states = await executor.select().from(feedStates);
   return sources.map(source => {
@@ -50,7 +50,9 @@ export async function getWeatherStatus(context: Context, caller: Caller): Promis
     )
     .orderBy(sites.name);
   const now = clock.now();
-  const sources = publicAlertsEnabled ? listPolledSources(context) : undefined;
+  const sources = listPolledSources(context).filter(
+    source => source === 'nws' || publicAlertsEnabled,
+  );
   return {
     checkedAt: now.toISOString(),
     feeds: await getFeedStatuses(db, now, sources),

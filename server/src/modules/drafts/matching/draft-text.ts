@@ -4,7 +4,15 @@ import type { SourceEvent } from '../../weather/schema';
 const SECTION_SEPARATOR = '\n\n';
 const INSTRUCTION_LABEL = 'WHAT TO DO';
 /** When the text is too long, these sections get their space first, in this order. */
-const PRIORITY_LABELS = [INSTRUCTION_LABEL, 'WHAT', 'HAZARD', 'WHEN', 'IMPACTS', 'IMPACT'];
+const PRIORITY_LABELS = [
+  INSTRUCTION_LABEL,
+  'WHAT',
+  'PREPAREDNESS ACTIONS',
+  'HAZARD',
+  'WHEN',
+  'IMPACTS',
+  'IMPACT',
+];
 /** Stops one long priority section from displacing the others. */
 const MAX_PRIORITY_SECTION_LENGTH = 600;
 const MIN_FRAGMENT_LENGTH = 40;

@@ -54,7 +54,7 @@ export function buildWarningValues(
     entry => entry.alert.kind !== 'all_clear' || isSent(entry),
   );
   const lastSent = decidedAlerts.find(isSent);
-  // After an all-clear, the hazard is news again.
+  // After an all-clear, the hazard counts as new.
   const [baseline, ...earlierEvents] =
     decidedAlerts[0]?.alert.kind === 'all_clear'
       ? []

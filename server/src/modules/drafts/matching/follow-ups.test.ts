@@ -1,7 +1,9 @@
+import { waitUntil } from '@frostcall/dev/testing/wait-until';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS, listDrafts, setUpWeatherServer } from '../../../../test/weather/weather-server';
 import { alerts } from '../../alerts/schema';
+import { ingestNwsFeatures } from '../../weather/ingest-nws';
 
 const { server, getTime, publish, approveDrafts, createSite } = await setUpWeatherServer();
 
@@ -139,6 +141,44 @@ describe('after a decision', () => {
 
     expect(await listDrafts(lead)).toMatchObject([
       { kind: 'update', updateReasons: ['more_snow'], title: 'Update: Winter Storm Warning' },
+    ]);
+  });
+
+  test('an open follow-up keeps its reason through a countdown of amounts', async () => {
+    const { lead, buildFeature } = await createSite();
+    await publish(buildFeature({ description: describeSnow(8) }));
+    await approveDrafts(lead);
+    await publish(buildFeature({ action: 'CON', description: describeSnow(14) }));
+
+    await publish(buildFeature({ action: 'CON', description: describeSnow(7) }));
+
+    expect(await listDrafts(lead)).toMatchObject([{ version: 2, updateReasons: ['more_snow'] }]);
+  });
+
+  test('a reissue that races an approval leaves the approved message pinned', async () => {
+    const { lead, site, buildFeature } = await createSite();
+    const { db } = server.context;
+    const original = buildFeature();
+    await publish(original);
+
+    await db.transaction(async transaction => {
+      await transaction
+        .update(alerts)
+        .set({ status: 'approved', approvedAt: getTime() })
+        .where(eq(alerts.siteId, site.id));
+      await ingestNwsFeatures(server.context, [buildFeature({ action: 'CON' })], 'national');
+      await waitUntil(async () => {
+        const { rowCount } = await db.$client.query(
+          "select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'",
+        );
+        return rowCount;
+      });
+    });
+    await server.waitForIdleJobs();
+
+    expect(await listDrafts(lead)).toEqual([]);
+    expect(await db.select().from(alerts).where(eq(alerts.siteId, site.id))).toMatchObject([
+      { status: 'approved', sourceEventId: original.properties.id },
     ]);
   });
 

@@ -51,12 +51,16 @@ function matchesRule(rule: SiteRule, { event, severity }: SourceEvent): boolean 
   );
 }
 
+function isRoutineReissue({ kind, updateReasons }: DraftValues): boolean {
+  return kind === 'update' && updateReasons.length === 0;
+}
+
 function planRefresh({ alert: draft }: HazardAlert, hazardValues: DraftValues): DraftChange[] {
   const values = {
     ...hazardValues,
     ...(draft.isEdited && { title: draft.title, body: draft.body }),
     // A follow-up keeps its reason when a later reissue only counts the amounts down.
-    ...(hazardValues.updateReasons.length === 0 && { updateReasons: draft.updateReasons }),
+    ...(isRoutineReissue(hazardValues) && { updateReasons: draft.updateReasons }),
   };
   return isDeepStrictEqual({ ...draft, ...values }, draft)
     ? []
@@ -102,8 +106,8 @@ function planHazard({ rule, hazards, alerts, now }: SiteState, hazard: SiteHazar
   if (openDraft && openDraft.alert.kind !== 'all_clear') {
     return [...planRefresh(openDraft, values), ...planListing(openDraft.alert, hazard.isListed)];
   }
-  const isNews = values.kind === 'initial' || values.updateReasons.length > 0;
-  const isDue = isNews && !isDrafted && hazard.isListed && matchesRule(rule, message);
+  const isDue =
+    !isRoutineReissue(values) && !isDrafted && hazard.isListed && matchesRule(rule, message);
   return isDue ? [...expiry, { type: 'create', values }] : expiry;
 }
 

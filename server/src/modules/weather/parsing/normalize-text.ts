@@ -2,6 +2,8 @@ const PARAGRAPH_BREAK = /\n\s*\n|\n(?=\* )/;
 /** A product id such as `AVWBYZ` on the first line. */
 const PRODUCT_ID_LINE = /^[A-Z]{3}[A-Z0-9]{2,3}\n\s*\n/;
 const SEGMENT_SEPARATOR = /^(&&|\$\$)$/gm;
+/** Without its first word, this label fits the length that `parseTextSections` accepts. */
+const LONG_LABEL_PREFIX = /^PRECAUTIONARY ?\/ ?(?=PREPAREDNESS ACTIONS)/;
 const SECTION_LABEL = /^([A-Z][A-Z /]{2,30})\.\.\. ?(?=\S)/;
 
 /** Joins `text` into one line. Null for an absent or empty value, or a serialized `null`. */
@@ -14,6 +16,7 @@ function normalizeParagraph(paragraph: string): string | undefined {
   return normalizeLine(paragraph)
     ?.replace(/^\* /, '')
     .replace(/^\.\.\.(.+)\.\.\.$/, '$1.')
+    .replace(LONG_LABEL_PREFIX, '')
     .replace(SECTION_LABEL, '$1: ');
 }
 

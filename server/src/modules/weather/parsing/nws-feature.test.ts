@@ -83,6 +83,7 @@ test.each([
   ['...SNOW RETURNS\nTONIGHT...\n\n* Until 9 PM.', 'SNOW RETURNS TONIGHT.\n\nUntil 9 PM.'],
   ['HAZARD...Whiteout.\n\n&&\n\n$$', 'HAZARD: Whiteout.'],
   ['Snow\0 squall.', 'Snow squall.'],
+  ['* PRECAUTIONARY / PREPAREDNESS ACTIONS...Avoid slopes.', 'PREPAREDNESS ACTIONS: Avoid slopes.'],
   [' \n', null],
 ])('%j is stored as %j', (text, expectedText) => {
   expect(normalizeText(text)).toBe(expectedText);

@@ -1,6 +1,6 @@
 /** Postal abbreviations by state FIPS code. `00` stands for the whole country. */
 // prettier-ignore
-export const STATE_CODES: Record<string, string> = {
+const STATE_CODES: Record<string, string> = {
   '00': 'US', '01': 'AL', '02': 'AK', '04': 'AZ', '05': 'AR', '06': 'CA', '08': 'CO', '09': 'CT',
   '10': 'DE', '11': 'DC', '12': 'FL', '13': 'GA', '15': 'HI', '16': 'ID', '17': 'IL', '18': 'IN',
   '19': 'IA', '20': 'KS', '21': 'KY', '22': 'LA', '23': 'ME', '24': 'MD', '25': 'MA', '26': 'MI',
