@@ -18,7 +18,7 @@ captureQueueScene('weather-two-sources', /Public alerts checked/, ({ records }) 
   records.weatherFeeds.push({ source: 'ipaws', ageMs: 1.5 * MINUTE_MS, isStale: false });
 });
 
-captureQueueScene('weather-outage', /last answered/, ({ records }) => {
+captureQueueScene('weather-outage', /answered 22 min ago/, ({ records }) => {
   records.weatherFeeds[0] = { source: 'nws', ageMs: 22 * MINUTE_MS, isStale: true };
 });
 

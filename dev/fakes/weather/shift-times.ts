@@ -13,9 +13,14 @@ function parseTime(value: unknown): number {
   return typeof value === 'string' ? Date.parse(value) : NaN;
 }
 
-/** A file that was reduced to end times counts as issued shortly before them. */
-function getIssueTime({ sent, effective, ends }: Record<string, unknown>): number {
-  return parseTime(sent) || parseTime(effective) || parseTime(ends) - DEFAULT_DURATION_MS;
+/** A file that was reduced to end times counts as captured shortly before the first of them. */
+function getCaptureTime(messages: Record<string, unknown>[]): number {
+  const issueTimes = messages
+    .map(({ sent, effective }) => parseTime(sent ?? effective))
+    .filter(Boolean);
+  if (issueTimes.length > 0) return Math.max(...issueTimes);
+  const endTimes = messages.map(({ ends }) => parseTime(ends)).filter(Boolean);
+  return Math.min(...endTimes) - DEFAULT_DURATION_MS;
 }
 
 /**
@@ -26,8 +31,7 @@ export function shiftNwsResponseToNow(json: unknown, now: Date = new Date()): ob
   const result = responseSchema.safeParse(json);
   if (!result.success)
     throw new Error('Expected a GeoJSON Feature, or an object with a features array');
-  const issueTimes = result.data.map(({ properties }) => getIssueTime(properties) || 0);
-  const offsetMs = now.getTime() - Math.max(...issueTimes);
+  const offsetMs = now.getTime() - getCaptureTime(result.data.map(feature => feature.properties));
 
   return result.data.map(feature => {
     const properties = { ...feature.properties };

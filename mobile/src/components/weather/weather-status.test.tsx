@@ -24,7 +24,7 @@ test('an empty queue warns of a stale feed', async () => {
   });
 
   expect(await screen.findByText(NWS_OUTAGE_TITLE)).toBeOnTheScreen();
-  expect(screen.getByText('Weather service last answered 7 min ago')).toBeOnTheScreen();
+  expect(screen.getByText('Weather service answered 7 min ago')).toBeOnTheScreen();
 });
 
 test('each source has its own status', async () => {

@@ -3,7 +3,7 @@ export const weatherStrings = {
   secondsAgo: '{{count}} sec ago',
   status: {
     checked: '{{source}} checked {{age}}',
-    stale: '{{source}} last answered {{age}}',
+    stale: '{{source}} answered {{age}}',
     neverAnswered: '{{source}}: no answer yet',
     loading: 'Checking the weather service…',
     unavailable: "Can't check the weather service",

@@ -3,6 +3,7 @@ import { and, eq, gt, inArray, isNotNull, isNull, or, sql, type SQL } from 'driz
 import type { Executor } from '../../../infrastructure/db/database';
 import { alerts } from '../../alerts/schema';
 import { organizations } from '../../organizations/schema';
+import { lockSiteMatching } from '../../sites/matching-lock';
 import { sites, weatherRules } from '../../sites/schema';
 import { addEnclosingZoneCodes } from '../../weather/parsing/same-codes';
 import { isCurrentPointQuery } from '../../weather/query-site';
@@ -63,11 +64,7 @@ export function listMatchingSites(executor: Executor, siteIds: string[]): Promis
  * ends. An approval that is under way commits first. Both locks are taken in a fixed order.
  */
 export async function lockSiteDrafts(transaction: Executor, siteIds: string[]): Promise<void> {
-  await transaction.execute(sql`
-    select pg_advisory_xact_lock(hashtext('match_site'), site_key)
-    from (
-      select hashtext(site_id) as site_key from unnest(${sql.param(siteIds)}::text[]) as site_id order by 1
-    ) as site_keys`);
+  await lockSiteMatching(transaction, siteIds);
   await transaction
     .select({ id: alerts.id })
     .from(alerts)
