@@ -1,7 +1,7 @@
 import { LIMITS, type ImportRow } from '@frostcall/contract';
 import { buildImportRow } from '@frostcall/dev/api-stub/modules/memberships';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/press-button';
+import { pressButton } from '../../../../test/form-actions';
 import { renderApp } from '../../../../test/render-app';
 
 const FILE_TEXT = 'email,sites\nana@example.com,Cañon City Depot';

@@ -8,7 +8,7 @@ import {
 } from '@frostcall/dev/api-stub/builders';
 import { buildInvitee, buildPerson } from '@frostcall/dev/api-stub/modules/memberships';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/press-button';
+import { pressButton } from '../../../../test/form-actions';
 import { renderApp } from '../../../../test/render-app';
 
 async function openPeople(people: Person[], prepare?: (stub: ApiStub) => void) {
@@ -59,10 +59,14 @@ describe('the people list', () => {
   test('requests the next page', async () => {
     const { stub } = await openPeople(Array.from({ length: 51 }, () => buildPerson()));
 
-    await pressButton('Show more');
+    // The button ignores a press while the socket's first connection refetches the list.
+    await waitFor(() => {
+      const button = screen.queryByText('Show more');
+      if (button) fireEvent.press(button);
+      expect(stub.getRequests('listPeople').at(-1)).toMatchObject({ query: { cursor: '50' } });
+    });
 
     await waitFor(() => expect(screen.queryByText('Show more')).not.toBeOnTheScreen());
-    expect(stub.getRequests('listPeople').at(-1)).toMatchObject({ query: { cursor: '50' } });
   });
 
   test('shows a failure with Retry', async () => {
@@ -148,7 +152,7 @@ describe("a person's screen", () => {
   async function confirmAction(name: string) {
     await pressButton(name);
     await screen.findByRole('button', { name: 'Cancel' });
-    await pressButton(name);
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
   }
 
   test('sends only the changed role', async () => {

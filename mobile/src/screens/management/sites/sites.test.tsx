@@ -2,7 +2,7 @@ import type { ApiStub } from '@frostcall/dev/api-stub/api-stub';
 import { buildSite, STUB_SITE_ID } from '@frostcall/dev/api-stub/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { pressButton } from '../../../../test/press-button';
+import { pressButton } from '../../../../test/form-actions';
 import { renderApp } from '../../../../test/render-app';
 
 async function openSites(prepare?: (stub: ApiStub) => void) {
@@ -30,10 +30,10 @@ describe('the site list', () => {
 
   test('loads on Retry after a failure', async () => {
     const { stub } = await openSites(apiStub => apiStub.failRoute('listSites'));
-    await screen.findByText("Couldn't load this");
+    const retryButton = await screen.findByRole('button', { name: 'Retry', disabled: false });
 
     stub.restoreRoute('listSites');
-    await pressButton('Retry');
+    fireEvent.press(retryButton);
 
     expect(await screen.findByText('NYZ010 · NYC029')).toBeOnTheScreen();
   });
@@ -153,7 +153,7 @@ describe('deleting a site', () => {
     await app.navigate('SiteEdit', { siteId: STUB_SITE_ID });
     await pressButton('Delete site');
     await screen.findByText('Delete Buffalo Hub?');
-    await pressButton('Delete site');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete site' }).at(-1)!);
   }
 
   test('returns to the list without it', async () => {
