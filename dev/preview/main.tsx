@@ -6,12 +6,14 @@ import { createRuntime } from '@frostcall/mobile/src/runtime/create-runtime';
 import type { Runtime } from '@frostcall/mobile/src/runtime/runtime';
 import { startSession } from '@frostcall/mobile/src/store/session-thunks';
 import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
 import { createFakeDevice, type FakeDevice } from '../fakes/device/fake-device';
 
 declare global {
   interface Window {
     /** Set by browser tests before the page loads. */
     previewApiUrl?: string;
+    previewFontScale?: number;
     configureDevice?: (device: FakeDevice) => void;
     /** For browser tests and the developer console. */
     fakeDevice: FakeDevice;
@@ -28,6 +30,8 @@ function createTabStorage(prefix: string): KeyValueStorage {
     removeItem: key => Promise.resolve(sessionStorage.removeItem(prefix + key)),
   };
 }
+
+Dimensions.get('window').fontScale = window.previewFontScale ?? 1;
 
 const fakeDevice = createFakeDevice();
 fakeDevice.network.setOnline(navigator.onLine);

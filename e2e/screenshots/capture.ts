@@ -4,6 +4,7 @@ import { startApiStub, type ApiStub } from '@frostcall/dev/api-stub/api-stub';
 import { STUB_TOKENS } from '@frostcall/dev/api-stub/modules/auth';
 import { expect, test, type Page } from '@playwright/test';
 import { launchApp } from '../support/app-page';
+import { applyFontScale, reportFontScale } from './font-scale';
 
 const outputDirectory = fileURLToPath(new URL('../../screenshots', import.meta.url));
 /** Long enough for a sheet or a screen transition to finish. */
@@ -27,17 +28,19 @@ async function emulateSafeAreas(page: Page) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-/** Declares a test that writes `screenshots/<scheme>-<width>/<name>.png`. */
+/** Declares a test that writes `screenshots/<project>/<name>.png`. */
 export function captureScene(
   name: string,
   { role, isSignedIn = true, path, prepare, show }: Scene,
 ) {
   test(name, async ({ page }, testInfo) => {
+    const { fontScale = 1 } = testInfo.project.metadata as { fontScale?: number };
     const stub = await startApiStub(role);
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
     try {
       await emulateSafeAreas(page);
+      await reportFontScale(page, fontScale);
       await prepare?.(stub, page);
       await launchApp(page, stub.url, {
         path,
@@ -45,6 +48,7 @@ export function captureScene(
       });
       await show(page, stub);
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      if (fontScale !== 1) await applyFontScale(page, fontScale);
       await page.screenshot({ path: `${outputDirectory}/${testInfo.project.name}/${name}.png` });
       expect(pageErrors).toEqual([]);
     } finally {

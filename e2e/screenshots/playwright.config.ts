@@ -1,16 +1,18 @@
 import { defineConfig } from '@playwright/test';
 import { baseConfig } from '../support/base-config';
 
-const viewports = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const largePhone = { width: 390, height: 844 };
+const smallPhone = { width: 320, height: 568 };
 
 export default defineConfig(baseConfig, {
-  projects: viewports.flatMap(viewport =>
-    (['light', 'dark'] as const).map(colorScheme => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: { viewport, colorScheme, deviceScaleFactor: 1.5 },
-    })),
-  ),
+  use: { deviceScaleFactor: 1.5 },
+  projects: [
+    ...[largePhone, smallPhone].flatMap(viewport =>
+      (['light', 'dark'] as const).map(colorScheme => ({
+        name: `${colorScheme}-${viewport.width}`,
+        use: { viewport, colorScheme },
+      })),
+    ),
+    { name: 'large-text', use: { viewport: largePhone }, metadata: { fontScale: 2 } },
+  ],
 });
