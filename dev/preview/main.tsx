@@ -1,6 +1,6 @@
 import type { LoginResult } from '@frostcall/contract';
 import { App } from '@frostcall/mobile/src/App';
-import type { KeyValueStorage } from '@frostcall/mobile/src/device/device-services';
+import type { KeyValueStorage } from '@frostcall/mobile/src/device/store-services';
 import { registerBackgroundTasks } from '@frostcall/mobile/src/notifications/background-tasks';
 import { createRuntime } from '@frostcall/mobile/src/runtime/create-runtime';
 import type { Runtime } from '@frostcall/mobile/src/runtime/runtime';

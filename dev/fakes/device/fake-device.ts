@@ -1,4 +1,5 @@
-import type { DeviceServices, KeyValueStorage } from '@frostcall/mobile/src/device/device-services';
+import type { DeviceServices } from '@frostcall/mobile/src/device/device-services';
+import type { KeyValueStorage } from '@frostcall/mobile/src/device/store-services';
 import { createFakeBackgroundFetch } from './background-fetch';
 import { createFakeBiometrics } from './biometrics';
 import { createFakeDocumentPicker } from './document-picker';

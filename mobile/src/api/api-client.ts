@@ -6,7 +6,7 @@ import {
   type SessionTokens,
 } from '@frostcall/contract';
 import axios from 'axios';
-import { toRequestError } from './request-error';
+import { toRequestError, type RequestError } from './request-error';
 import type { TokenStore } from './token-store';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -40,7 +40,17 @@ export function createApiClient({
   const pendingRefreshes = new Map<SessionTokens, Promise<void>>();
 
   async function sendPublicRequest<Result>(request: ApiRequest): Promise<Result> {
-    return (await http.request<Result>(request)).data;
+    const { data, status, headers } = await http.request<Result>(request);
+    // The API never answers with a page, but a captive portal does.
+    if (String(headers['content-type']).startsWith('text/html')) {
+      const details: RequestError = {
+        code: 'network_error',
+        status,
+        message: `${request.url} answered with HTML`,
+      };
+      throw Object.assign(new Error(), details);
+    }
+    return data;
   }
 
   /** Repeats a keychain read that failed at launch. */

@@ -19,7 +19,7 @@ function isRequestError(error: unknown): error is RequestError {
 export function toRequestError(error: unknown): RequestError {
   if (!isAxiosError(error)) {
     return isRequestError(error)
-      ? error
+      ? { code: error.code, status: error.status, message: error.message }
       : { code: 'internal_error', status: null, message: String(error) };
   }
   if (!error.response) {

@@ -2,18 +2,11 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Metrics } from 'react-native-safe-area-context';
 import type { BackgroundFetch } from './background-fetch';
-import type { Biometrics } from './biometrics';
 import type { DocumentPicker } from './document-picker';
 import type { FileSharing } from './file-sharing';
 import type { Geolocation } from './geolocation';
 import type { Maps } from './maps';
-import type { Notifications } from './notifications';
-
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
+import type { KeyValueStorage, StoreServices } from './store-services';
 
 export interface Network {
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
@@ -27,19 +20,15 @@ export type LinearGradientProps = PropsWithChildren<{
 }>;
 
 /** The native capabilities that an entry point passes to the app. */
-export interface DeviceServices {
-  storage: KeyValueStorage;
+export interface DeviceServices extends StoreServices {
   /** The keychain. */
   secureStorage: KeyValueStorage;
   network: Network;
-  generateUuid: () => string;
   initialSafeAreaMetrics: Metrics | null;
   LinearGradient: ComponentType<LinearGradientProps>;
   backgroundFetch: BackgroundFetch;
-  biometrics: Biometrics;
   documentPicker: DocumentPicker;
   fileSharing: FileSharing;
   geolocation: Geolocation;
   maps: Maps;
-  notifications: Notifications;
 }

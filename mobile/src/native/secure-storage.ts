@@ -1,5 +1,5 @@
 import * as Keychain from 'react-native-keychain';
-import type { KeyValueStorage } from '../device/device-services';
+import type { KeyValueStorage } from '../device/store-services';
 
 export const secureStorage: KeyValueStorage = {
   async getItem(key) {

@@ -27,7 +27,7 @@ const COLOR_PAIRS = [
     ['text', 'secondary', 'caption', 'primary', 'success', 'danger'],
     ['background', 'surface', 'muted'],
   ),
-  ...pairColors(['onFill'], ['primaryFill', 'dangerFill']),
+  ...pairColors(['onFill'], ['primaryFill', 'dangerFill', 'successFill']),
   ...pairColors(['onHeader', 'onHeaderSecondary'], ['headerStart', 'headerEnd']),
 ];
 

@@ -11,7 +11,7 @@ export interface Tone {
 const sharedColors = {
   primaryFill: '#2563EB',
   dangerFill: '#DC2626',
-  successFill: '#059669',
+  successFill: '#047857',
   onFill: '#FFFFFF',
   headerStart: '#1E3A8A',
   headerEnd: '#0F1F4D',

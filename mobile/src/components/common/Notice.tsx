@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../theme/theme-context';
 import type { ToneName } from '../../theme/themes';
@@ -7,6 +7,9 @@ import { radius, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this width, in points at the normal text size, the action moves under the message. */
+const MIN_INLINE_ACTION_WIDTH = 300;
 
 interface NoticeProps {
   /** Shown in bold before the message. */
@@ -28,6 +31,19 @@ export function Notice({
   const { tones } = useTheme();
   const isError = tone === 'danger';
   useAnnouncement(isError ? [title, message].filter(Boolean).join(' ') : null);
+  const { width, fontScale } = useWindowDimensions();
+  const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
+  const actionButton = action && (
+    <Touchable
+      onPress={action.onPress}
+      hitSlop={14}
+      style={isActionInline ? styles.inlineAction : styles.stackedAction}
+    >
+      <Text variant="secondary" weight="semibold" tone={tone === 'neutral' ? 'primary' : tone}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <View
@@ -50,14 +66,9 @@ export function Notice({
             {message}
           </Text>
         ) : null}
+        {!isActionInline && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} hitSlop={14} style={styles.action}>
-          <Text variant="secondary" weight="semibold" tone={tone === 'neutral' ? 'primary' : tone}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {isActionInline && actionButton}
     </View>
   );
 }
@@ -72,5 +83,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   message: { flexShrink: 1 },
-  action: { maxWidth: '40%' },
+  inlineAction: { maxWidth: '40%' },
+  stackedAction: { width: '100%', marginTop: spacing.sm },
 });
