@@ -38,9 +38,9 @@ export async function ingestNwsFeatures(
   const featureIds = features.map(getFeatureId);
   const ids = featureIds.filter(id => id !== undefined);
   const storedRows = await db
-    .select({ id: sourceEvents.id })
+    .select({ id: sourceEvents.id, isListed: sourceEvents.isListed })
     .from(sourceEvents)
-    .where(isAnyOf(sourceEvents.id, ids));
+    .where(or(isAnyOf(sourceEvents.id, ids), sql`${sourceEvents.isListed}`));
   const storedIds = new Set<string | undefined>(storedRows.map(row => row.id));
 
   const { messages, malformedCount } = parseEach(
@@ -52,6 +52,10 @@ export async function ingestNwsFeatures(
   if (malformedCount > 0 && malformedCount === features.length) {
     throw new Error(`All ${malformedCount} features of the NWS response are malformed`);
   }
+
+  const listedIds = new Set(ids);
+  const isListingUnchanged = storedRows.every(row => row.isListed && listedIds.has(row.id));
+  if (messages.length === 0 && isListingUnchanged) return ids;
 
   await db.transaction(async transaction => {
     const insertedIds = await insertSourceEvents(transaction, messages);
