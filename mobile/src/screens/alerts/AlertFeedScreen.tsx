@@ -109,7 +109,7 @@ function CardSeparator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: spacing.base, paddingTop: spacing.base },
+  pinned: { padding: spacing.base, paddingBottom: spacing.xs },
   content: { flexGrow: 1, padding: spacing.base, paddingBottom: spacing.xs },
   notices: { gap: spacing.md },
   separator: { height: spacing.md },
