@@ -24,7 +24,7 @@ async function renderOutbox() {
       app.runtime.store.dispatch(
         submitCheckIn({ alertId: alerts[alertIndex].id, response }, tappedAt),
       ),
-    async restoreServer() {
+    restoreServer: async () => {
       app.stub.restoreRoute('putCheckIn');
       await app.runtime.store.dispatch(sendOutbox());
     },
