@@ -73,6 +73,8 @@ function sendItem(item: OutboxItem): AppThunk<Promise<void>> {
  */
 export function sendOutbox(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { pendingSends, flushState }) => {
+    // An item that waits behind an attempt in progress must be in storage too.
+    await flushState();
     const attemptedIds = new Set<string>();
     for (;;) {
       const items = selectSendableItems(getState()).filter(({ id }) => !attemptedIds.has(id));
