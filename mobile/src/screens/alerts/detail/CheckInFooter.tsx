@@ -1,7 +1,7 @@
 import type { SentAlert } from '@frostcall/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { CheckInBadge } from '../../../components/alerts/CheckInBadge';
 import { CheckInButtons } from '../../../components/alerts/CheckInButtons';
 import { HelpRequestSheet } from '../../../components/alerts/HelpRequestSheet';
@@ -21,22 +21,29 @@ export function CheckInFooter({ alert }: { alert: SentAlert }): ReactElement {
 
   return (
     <>
-      <Footer>
-        <UnsentHelpNotice />
-        {checkInState ? (
-          <CheckInBadge state={checkInState} hasHint={checkInState.response !== 'need_help'} />
-        ) : (
-          <Text variant="secondary" weight="semibold" color="secondary" maxFontSizeMultiplier={1.5}>
-            {t('alerts.checkIn.prompt')}
-          </Text>
-        )}
-        <CheckInButtons
-          alertId={alert.id}
-          selectedResponse={checkInState?.response}
-          isCompact={height / fontScale < MIN_FULL_SIZE_HEIGHT}
-          onRequestHelp={() => setIsHelpSheetVisible(true)}
-        />
-      </Footer>
+      <ScrollView alwaysBounceVertical={false} style={styles.container}>
+        <Footer>
+          <UnsentHelpNotice />
+          {checkInState ? (
+            <CheckInBadge state={checkInState} hasHint={checkInState.response !== 'need_help'} />
+          ) : (
+            <Text
+              variant="secondary"
+              weight="semibold"
+              color="secondary"
+              maxFontSizeMultiplier={1.5}
+            >
+              {t('alerts.checkIn.prompt')}
+            </Text>
+          )}
+          <CheckInButtons
+            alertId={alert.id}
+            selectedResponse={checkInState?.response}
+            isCompact={height / fontScale < MIN_FULL_SIZE_HEIGHT}
+            onRequestHelp={() => setIsHelpSheetVisible(true)}
+          />
+        </Footer>
+      </ScrollView>
       <HelpRequestSheet
         alert={alert}
         isVisible={isHelpSheetVisible}
@@ -45,3 +52,8 @@ export function CheckInFooter({ alert }: { alert: SentAlert }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text on a small phone, the footer scrolls and leaves room for the alert.
+  container: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+});
