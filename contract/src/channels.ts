@@ -75,8 +75,9 @@ export type TargetProblem =
 
 /** The rules for a channel's target, shared by the form and the server. */
 export function findTargetProblem(type: ChannelType, target: string): TargetProblem | undefined {
-  if (type !== 'email')
+  if (type !== 'email') {
     return webhookUrlSchema.safeParse(target.trim()).success ? undefined : { code: 'invalid_url' };
+  }
   if (target.length > MAX_TARGET_LENGTH) return { code: 'too_many_addresses' };
 
   const addresses = splitAddresses(target);

@@ -26,6 +26,7 @@ export function addStorm(
   geometries: Record<string, AreaGeometry>,
 ): void {
   stub.records.alerts.set(alert.id, { ...alert, sourceEventId: alert.id });
-  for (const [id, geometry] of Object.entries(geometries))
+  for (const [id, geometry] of Object.entries(geometries)) {
     stub.records.mapAreas.push({ id, geometry, sourceEventIds: [alert.id] });
+  }
 }

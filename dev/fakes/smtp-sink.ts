@@ -32,8 +32,9 @@ export async function startSmtpSink(): Promise<SmtpSink> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, _session, callback) {
-      if (deferredAddresses.has(address))
+      if (deferredAddresses.has(address)) {
         return callback(Object.assign(new Error('Try again later'), { responseCode: 451 }));
+      }
       const isRejected = address.endsWith('.invalid') || rejectedAddresses.has(address);
       callback(isRejected ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null);
     },

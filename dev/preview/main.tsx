@@ -8,6 +8,7 @@ import { startSession } from '@frostcall/mobile/src/store/session-thunks';
 import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
 import { createFakeDevice, type FakeDevice } from '../fakes/device/fake-device';
+import { pickBrowserFile } from './pick-browser-file';
 
 declare global {
   interface Window {
@@ -34,6 +35,7 @@ function createTabStorage(prefix: string): KeyValueStorage {
 Dimensions.get('window').fontScale = window.previewFontScale ?? 1;
 
 const fakeDevice = createFakeDevice();
+fakeDevice.documentPicker.pickSpreadsheet = pickBrowserFile;
 fakeDevice.network.setOnline(navigator.onLine);
 window.addEventListener('online', () => fakeDevice.network.setOnline(true));
 window.addEventListener('offline', () => fakeDevice.network.setOnline(false));

@@ -87,8 +87,9 @@ captureChannels(
       'Syracuse',
       'Utica',
     ];
-    for (const site of names.map(name => buildSite({ name, isHub: false })))
+    for (const site of names.map(name => buildSite({ name, isHub: false }))) {
       stub.records.sites.set(site.id, site);
+    }
   },
   waitForText('Batavia Yard'),
 );

@@ -26,8 +26,9 @@ const FAILURES: Partial<Delivery>[] = [
 
 function addDeliveries({ records }: ApiStub, deliveries: Partial<Delivery>[]) {
   records.alerts.set(alert.id, alert);
-  for (const delivery of deliveries.map(values => buildDelivery(alert.id, values)))
+  for (const delivery of deliveries.map(values => buildDelivery(alert.id, values))) {
     records.deliveries.set(delivery.id, delivery);
+  }
 }
 
 async function showDeliveries(page: Page) {

@@ -45,8 +45,9 @@ function addRecords({ records }: ApiStub) {
   records.sites.get(STUB_SITE_ID)!.lookupZoneCodes = ['NYZ010', 'NYC029'];
   const erie = buildSite({ name: 'Erie Depot', isHub: false, zoneCodes: ['PAZ001', 'PAC049'] });
   erie.rule = buildWeatherRule(erie.id, { autoDraft: false });
-  for (const site of [erie, buildSite({ name: LONG_SITE_NAME, timeZone: null })])
+  for (const site of [erie, buildSite({ name: LONG_SITE_NAME, timeZone: null })]) {
     records.sites.set(site.id, site);
+  }
   for (const person of [
     employee,
     buildInvitee(),
@@ -54,8 +55,9 @@ function addRecords({ records }: ApiStub) {
     self,
     deactivated,
     expiredInvitee,
-  ])
+  ]) {
     records.people.set(person.id, person);
+  }
   const skipped = { role: null, siteIds: [] };
   records.importRows.push(
     buildImportRow(2, {
@@ -188,12 +190,13 @@ const personScenes: [string, Person][] = [
   ['other-sites', sharedEmployee],
   ['deactivated', deactivated],
 ];
-for (const [name, { id: personId }] of personScenes)
+for (const [name, { id: personId }] of personScenes) {
   captureManagementScene(`person-${name}`, {
     screen: 'PersonEdit',
     params: { personId },
     text: 'Save changes',
   });
+}
 captureManagementScene('person-last-lead', {
   screen: 'PersonEdit',
   params: { personId: self.id },

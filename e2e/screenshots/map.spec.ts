@@ -57,8 +57,9 @@ captureScene('map-intro', {
     await page.getByRole('tab', { name: 'Map' }).waitFor();
     await page.clock.pauseAt(Date.now() + 60_000);
     await openTab(page, 'Map');
-    while (!(await page.getByText('2 sites · Tap to skip').isVisible()))
+    while (!(await page.getByText('2 sites · Tap to skip').isVisible())) {
       await page.clock.runFor(20);
+    }
     await page.clock.runFor(1600);
   },
 });

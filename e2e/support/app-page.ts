@@ -19,8 +19,9 @@ export async function launchApp(
     apiUrl,
   );
   await page.goto(`${process.env.PREVIEW_URL}${path}`);
-  if (login)
+  if (login) {
     await page.evaluate(result => (window as unknown as PreviewWindow).startSession(result), login);
+  }
 }
 
 /** Opens a screen of the root stack by its name. */

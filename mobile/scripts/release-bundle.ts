@@ -27,8 +27,9 @@ async function checkBundleContents(bundlePath: string): Promise<void> {
   const forbiddenSources = sources
     .map(source => relative(resolve(appDirectory, '..'), source).replaceAll('\\', '/'))
     .filter(source => FORBIDDEN_SOURCE.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`${bundlePath} contains ${forbiddenSources.join(', ')}`);
+  }
 
   const testLogin = TEST_LOGIN.exec(await readFile(bundlePath, 'utf8'));
   if (testLogin) throw new Error(`${bundlePath} contains the test login ${testLogin[0]}`);

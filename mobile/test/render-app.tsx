@@ -91,8 +91,9 @@ export async function renderApp({
   };
   openApps.push(app);
 
-  if (isSignedIn)
+  if (isSignedIn) {
     await app.runtime.store.dispatch(startSession({ ...stub.records.account, ...STUB_TOKENS }));
+  }
   await renderRuntime();
   return app;
 }

@@ -39,8 +39,9 @@ test('a login logs no password or token', async () => {
   });
   await waitForRequestLog('/auth/login');
 
-  for (const secret of [TEST_PASSWORD, sessionToken, refreshToken])
+  for (const secret of [TEST_PASSWORD, sessionToken, refreshToken]) {
     expect(logText).not.toContain(secret);
+  }
 });
 
 test('the token in a link is not logged', async () => {

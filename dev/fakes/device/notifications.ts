@@ -50,8 +50,9 @@ export function createFakeNotifications(): FakeNotifications {
     getLaunchTarget: () => Promise.resolve(fake.launchTarget),
     async press(action = 'open') {
       const notification = fake.displayed.at(-1);
-      if (!notification || !eventHandler)
+      if (!notification || !eventHandler) {
         throw new Error('press requires a displayed notification and an event handler');
+      }
       await eventHandler({ action, target: notification.target });
     },
   };

@@ -29,8 +29,9 @@ function getCaptureTime(messages: Record<string, unknown>[]): number {
  */
 export function shiftNwsResponseToNow(json: unknown, now: Date = new Date()): object[] {
   const result = responseSchema.safeParse(json);
-  if (!result.success)
+  if (!result.success) {
     throw new Error('Expected a GeoJSON Feature, or an object with a features array');
+  }
   const offsetMs = now.getTime() - getCaptureTime(result.data.map(feature => feature.properties));
 
   return result.data.map(feature => {

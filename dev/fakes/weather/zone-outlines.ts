@@ -38,8 +38,9 @@ function findCountyPolygons(countyCode: string): Ring[][] | undefined {
   const fipsCode = `${STATE_FIPS_CODES[countyCode.slice(0, 2)]}${countyCode.slice(3)}`;
   const county = topology.objects.counties.geometries.find(({ id }) => id === fipsCode);
   if (county?.type === 'Polygon') return [feature(topology, county).geometry.coordinates as Ring[]];
-  if (county?.type === 'MultiPolygon')
+  if (county?.type === 'MultiPolygon') {
     return feature(topology, county).geometry.coordinates as Ring[][];
+  }
   return undefined;
 }
 

@@ -18,8 +18,9 @@ beforeEach(async () => {
   stub = await startApiStub();
   stub.handlers.refreshSession = () => FRESH_TOKENS;
   stub.handlers.getAccount = () => {
-    if (stub.requests.at(-1)?.authorization === 'Bearer expired-session')
+    if (stub.requests.at(-1)?.authorization === 'Bearer expired-session') {
       throw new ApiError('unauthorized', 'Expired');
+    }
     return stub.records.account;
   };
 });

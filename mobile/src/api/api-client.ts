@@ -67,11 +67,13 @@ export function createApiClient({
         buildRequest(routes.refreshSession, { body: { refreshToken } }),
       );
       // The user may have signed out while the request was in flight.
-      if (tokenStore.getTokens() === tokens)
+      if (tokenStore.getTokens() === tokens) {
         await tokenStore.rotateTokens(sessionTokensSchema.parse(data));
+      }
     } catch (error) {
-      if (toRequestError(error).code === 'unauthorized' && tokenStore.getTokens() === tokens)
+      if (toRequestError(error).code === 'unauthorized' && tokenStore.getTokens() === tokens) {
         onUnauthorized();
+      }
       throw error;
     }
   }
@@ -93,8 +95,9 @@ export function createApiClient({
     /** Never sends with the tokens of a session other than the one that made the request. */
     function sendWithToken(): Promise<Result> {
       const tokens = tokenStore.getTokens();
-      if (!tokens || tokenStore.getGeneration() !== generation)
+      if (!tokens || tokenStore.getGeneration() !== generation) {
         throw new Error(`The session of ${request.method} ${request.url} has ended`);
+      }
       const headers = { ...request.headers, Authorization: `Bearer ${tokens.sessionToken}` };
       return sendPublicRequest({ ...request, headers });
     }

@@ -4,8 +4,9 @@ import { useForm, type FieldValues, type UseFormProps, type UseFormReturn } from
 import type { z } from 'zod';
 
 function getIssueMessage(issue: z.core.$ZodRawIssue): string {
-  if (issue.code === 'too_small' && issue.origin === 'array')
+  if (issue.code === 'too_small' && issue.origin === 'array') {
     return t('common.validation.chooseOne');
+  }
   if (issue.input === '' || issue.input === undefined) return t('common.validation.required');
   if (issue.code === 'too_small' && issue.origin === 'string') {
     return t('common.validation.tooShort', { count: Number(issue.minimum) });
@@ -13,8 +14,9 @@ function getIssueMessage(issue: z.core.$ZodRawIssue): string {
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return t('common.validation.tooLong', { count: Number(issue.maximum) });
   }
-  if (issue.code === 'invalid_format' && issue.format === 'email')
+  if (issue.code === 'invalid_format' && issue.format === 'email') {
     return t('common.validation.email');
+  }
   return t('common.validation.invalid');
 }
 

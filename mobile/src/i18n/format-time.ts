@@ -67,8 +67,9 @@ export function formatRelativeTime(time: string | number, now: Date): string {
   const minuteCount = differenceInMinutes(now, date);
   if (minuteCount < 1) return t('common.time.justNow');
   if (minuteCount < 60) return t('common.time.minutesAgo', { count: minuteCount });
-  if (minuteCount < 24 * 60)
+  if (minuteCount < 24 * 60) {
     return t('common.time.hoursAgo', { count: Math.floor(minuteCount / 60) });
+  }
   if (isSameDay(date, new Date(now.getTime() - DAY_MS))) return t('common.time.yesterday');
   return formatDate(date, date.getFullYear() === now.getFullYear() ? 'monthDay' : 'date');
 }

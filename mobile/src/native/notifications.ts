@@ -98,8 +98,9 @@ export const notifications: Notifications = {
       const target = getTarget(detail.notification);
       if (!target) return;
       if (type === EventType.PRESS) await handler({ action: 'open', target });
-      if (type === EventType.ACTION_PRESS && detail.pressAction?.id === GOT_IT_ACTION_ID)
+      if (type === EventType.ACTION_PRESS && detail.pressAction?.id === GOT_IT_ACTION_ID) {
         await handler({ action: 'got_it', target });
+      }
     }
     notifee.onBackgroundEvent(handleEvent);
     notifee.onForegroundEvent(event => void handleEvent(event));

@@ -34,7 +34,8 @@ export function displayPush(push: PushPayload): AppThunk<Promise<void>> {
     const notification = toNotification(push, selectIsBiometricEnabled(state));
     // With no receipt, the server emails the alert instead.
     const isDisplayed = await device.notifications.display(notification).catch(() => false);
-    if (isDisplayed && notification.target.screen === 'AlertDetail')
+    if (isDisplayed && notification.target.screen === 'AlertDetail') {
       dispatch(alertsShown([push.alertId]));
+    }
   };
 }

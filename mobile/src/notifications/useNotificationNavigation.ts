@@ -20,9 +20,9 @@ export function useNotificationNavigation(): void {
     if (!target) return;
     const openTarget = (): void => {
       store.dispatch(pendingTargetChanged(null));
-      if (target.screen === 'Alerts')
+      if (target.screen === 'Alerts') {
         navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
-      else navigationRef.navigate('AlertDetail', { alertId: target.alertId });
+      } else navigationRef.navigate('AlertDetail', { alertId: target.alertId });
     };
     if (!navigationRef.isReady()) return navigationRef.addListener('ready', openTarget);
     openTarget();

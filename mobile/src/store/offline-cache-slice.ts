@@ -71,12 +71,14 @@ export const offlineCacheSlice = createSlice({
         storeFeed(state, flattenPages({ pages }), state.feed.fetchedAt);
       })
       .addMatcher(alertsApi.endpoints.listAlerts.matchFulfilled, (state, { payload, meta }) => {
-        if (!meta.arg.originalArgs.siteId)
+        if (!meta.arg.originalArgs.siteId) {
           storeFeed(state, flattenPages(payload), meta.fulfilledTimeStamp);
+        }
       })
       .addMatcher(alertsApi.endpoints.getAlert.matchFulfilled, (state, { payload }) => {
-        if (payload.officialText && state.feed?.data.some(alert => alert.id === payload.id))
+        if (payload.officialText && state.feed?.data.some(alert => alert.id === payload.id)) {
           state.officialTexts[payload.id] ??= payload.officialText;
+        }
       })
       .addMatcher(sitesApi.endpoints.listSites.matchFulfilled, (state, action) => {
         state.sites = createBoundedSnapshot(action, MAX_SITES_JSON_LENGTH);

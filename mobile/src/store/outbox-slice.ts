@@ -122,8 +122,9 @@ export const outboxSlice = createSlice({
       const item = state.items.find(({ id }) => id === action.payload);
       if (!item || item.hasFailed) return;
       item.hasFailed = true;
-      if (item.kind === 'check_in')
+      if (item.kind === 'check_in') {
         state.lastResult = { response: item.input.response, isSent: false };
+      }
     },
     itemRejected(state, action: PayloadAction<{ id: string; code: RejectionCode }>) {
       const item = state.items.find(({ id }) => id === action.payload.id);

@@ -47,8 +47,9 @@ function requestItem(item: OutboxItem): AppThunk<Promise<void>> {
     // The response to a superseded item may be older than the cached check-in.
     if (!selectOutboxItems(getState()).some(({ id }) => id === item.id)) return;
     // The cache changes before the item leaves, so the previous response is never shown between.
-    if (selectUserId(getState()) === item.userId)
+    if (selectUserId(getState()) === item.userId) {
       dispatch(alertChanged({ type: 'update', alertId, values: { checkIn } }));
+    }
     dispatch(checkInConfirmed({ item, updatedAt: checkIn.updatedAt }));
   };
 }

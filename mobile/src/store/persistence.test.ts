@@ -9,8 +9,9 @@ import { MAX_CACHED_ALERT_COUNT } from './offline-cache-slice';
 import { signOut } from './session-thunks';
 
 function stallServer(stub: ApiStub) {
-  for (const name of ['getAccount', 'listAlerts', 'getAlert', 'listSites', 'putCheckIn'] as const)
+  for (const name of ['getAccount', 'listAlerts', 'getAlert', 'listSites', 'putCheckIn'] as const) {
     stub.stallRoute(name);
+  }
 }
 
 async function relaunchOffline(app: TestApp) {
@@ -26,8 +27,9 @@ function renderSnapshot(values: Record<string, string> = {}) {
     prepare(stub, device) {
       stallServer(stub);
       device.secureStorage.values.set('session-tokens', JSON.stringify(STUB_TOKENS));
-      for (const [key, value] of Object.entries({ ...VERSION_1_SNAPSHOT, ...values }))
+      for (const [key, value] of Object.entries({ ...VERSION_1_SNAPSHOT, ...values })) {
         device.storage.values.set(key, value);
+      }
     },
   });
 }

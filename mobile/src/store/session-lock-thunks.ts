@@ -9,8 +9,9 @@ export const MAX_UNLOCK_FAILURE_COUNT = 3;
 function recordUnlockResult(isSuccess: boolean): AppThunk<Promise<void>> {
   return async (dispatch, getState, { flushState }) => {
     dispatch(isSuccess ? unlockSucceeded() : unlockFailed());
-    if (selectUnlockFailureCount(getState()) >= MAX_UNLOCK_FAILURE_COUNT)
+    if (selectUnlockFailureCount(getState()) >= MAX_UNLOCK_FAILURE_COUNT) {
       await dispatch(signOut('unlock_failed'));
+    }
     await flushState();
   };
 }
@@ -33,8 +34,9 @@ export function unlockWithPassword(password: string): AppThunk<Promise<void>> {
     try {
       await requestPasswordCheck(apiClient, password);
     } catch (error) {
-      if (toRequestError(error).code === 'invalid_credentials')
+      if (toRequestError(error).code === 'invalid_credentials') {
         await dispatch(recordUnlockResult(false));
+      }
       throw error;
     }
     await dispatch(recordUnlockResult(true));

@@ -6,8 +6,9 @@ import { pino, type DestinationStream, type Logger } from 'pino';
  * parameters, and a PostgreSQL error's `detail` lists the row.
  */
 function serializeError(error: unknown): object {
-  if (error instanceof DrizzleQueryError)
+  if (error instanceof DrizzleQueryError) {
     return { ...serializeError(error.cause), query: error.query };
+  }
   if (!(error instanceof Error)) return { message: String(error) };
   const code = 'code' in error ? error.code : undefined;
   return { type: error.name, message: error.message, code, stack: error.stack };

@@ -47,8 +47,9 @@ test('an event reaches the sockets of both processes', async () => {
 
   await lead.getClient(first).approveDraft({ params: draft, body: { version: 1 } });
 
-  for (const socket of sockets)
+  for (const socket of sockets) {
     expect(await socket.waitForEvent('alert:sent')).toMatchObject({ id: draft.id });
+  }
 });
 
 test("deactivating a member on one process closes the member's socket on the other", async () => {

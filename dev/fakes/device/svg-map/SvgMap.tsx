@@ -63,12 +63,13 @@ export function SvgMap({
     onResponderRelease({ nativeEvent }: GestureResponderEvent): void {
       if (!dragRef.current) return;
       const { start, previous } = dragRef.current;
-      if (Math.hypot(previous.x - start.x, previous.y - start.y) > TAP_DISTANCE)
+      if (Math.hypot(previous.x - start.x, previous.y - start.y) > TAP_DISTANCE) {
         onRegionChange?.(region);
-      else
+      } else {
         onPress?.(
           getCoordinate(nativeEvent.locationX - origin.x, nativeEvent.locationY - origin.y),
         );
+      }
     },
   };
   const wheelProps = {

@@ -33,8 +33,9 @@ function renderBadge({ response, updatedAt, syncStatus }: CheckInState): ReactEl
     response: t(`common.response.${response}`),
     time: formatTime(updatedAt, new Date()),
   };
-  if (syncStatus === 'sent')
+  if (syncStatus === 'sent') {
     return <Badge tone={tone} icon={selectedIcon} label={t('alerts.checkIn.sent', values)} />;
+  }
   return (
     <Badge
       tone={response === 'need_help' ? 'danger' : 'neutral'}

@@ -18,8 +18,9 @@ import { ChannelHeading } from './ChannelHeading';
 function StatusBadge({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation();
   const { status, failureCause, failedAddresses, target } = delivery;
-  if (status === 'delivered')
+  if (status === 'delivered') {
     return <Badge tone="success" icon="check" label={t('delivery.status.delivered')} />;
+  }
   if (status === 'failed') {
     const isPartial =
       failedAddresses.length > 0 && failedAddresses.length < splitAddresses(target ?? '').length;

@@ -30,8 +30,9 @@ test('the detail shows the text, attribution, source and times', async () => {
     'National Weather Service',
     'Effective',
     'Expires',
-  ])
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 test('the official text is one tap away', async () => {

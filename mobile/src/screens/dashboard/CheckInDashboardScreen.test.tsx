@@ -19,8 +19,9 @@ async function openDashboard(rows: DashboardRow[], prepare?: (stub: ApiStub) => 
     prepare(stub) {
       stub.records.alerts.set(alert.id, alert);
       stub.records.dashboard.rows = rows;
-      for (const { helpRequest } of rows)
+      for (const { helpRequest } of rows) {
         if (helpRequest) stub.records.helpRequests.set(helpRequest.id, helpRequest);
+      }
       prepare?.(stub);
     },
   });
@@ -202,8 +203,9 @@ test('a burst of check-ins causes few refetches and re-renders only the changed 
   const initialRequestCount = app.stub.getRequests('listCheckIns').length;
 
   Object.assign(rows[2]!, { response: 'safe', updatedAt: getRelativeTime(0) });
-  for (let index = 0; index < 500; index += 1)
+  for (let index = 0; index < 500; index += 1) {
     app.stub.emitEvent('checkin:updated', { alertId: alert.id });
+  }
   await screen.findByLabelText("I'm safe: 1");
 
   expect(app.stub.getRequests('listCheckIns').length - initialRequestCount).toBeLessThan(10);

@@ -25,8 +25,9 @@ async function openManage(status: Partial<SetupStatus> = {}) {
 test('the cards show their counts', async () => {
   await openManage();
 
-  for (const text of ['1 site', '214 people', '12 invited', '3 channels', '1 needs a test'])
+  for (const text of ['1 site', '214 people', '12 invited', '3 channels', '1 needs a test']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
+  }
 });
 
 test('the Sites & Rules card opens the sites', async () => {

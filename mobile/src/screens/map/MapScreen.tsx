@@ -58,8 +58,9 @@ export function MapScreen(): ReactElement {
   const isIntroVisible = !isIntroFinished && !isMotionReduced && (hasMap || isMapLoading);
 
   function renderWithoutMap(): ReactElement {
-    if (sites?.length && content)
+    if (sites?.length && content) {
       return <SiteList sites={sites} alerts={content.alerts} query={mapQuery} />;
+    }
     return (
       <ScrollView contentContainerStyle={styles.placeholder}>
         {sites?.length === 0 ? (

@@ -68,11 +68,12 @@ function listSelectedItems(
   { alerts, areas }: CurrentContent,
 ): CardItem[] {
   const ids = new Set(selection?.ids);
-  if (selection?.type === 'sites')
+  if (selection?.type === 'sites') {
     return listSiteItems(
       sites.filter(site => ids.has(site.id)),
       alerts,
     );
+  }
   const selectedAreas = areas.filter(area => ids.has(area.id));
   return alerts
     .filter(alert => selectedAreas.some(area => coversAlert(area, alert)))

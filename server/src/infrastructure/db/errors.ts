@@ -18,7 +18,8 @@ const CONNECTION_ERROR_MESSAGE =
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   const driverError = getDriverError(error);
-  if (driverError instanceof pg.DatabaseError)
+  if (driverError instanceof pg.DatabaseError) {
     return UNAVAILABLE_SQLSTATE.test(driverError.code ?? '');
+  }
   return driverError instanceof Error && CONNECTION_ERROR_MESSAGE.test(driverError.message);
 }

@@ -13,10 +13,12 @@ function toApiError(error: FastifyError): ApiError {
     return new ApiError('invalid_request', problems.join('; '));
   }
   if (error.statusCode === 413) return new ApiError('payload_too_large', error.message);
-  if (error.statusCode && error.statusCode < 500)
+  if (error.statusCode && error.statusCode < 500) {
     return new ApiError('invalid_request', error.message);
-  if (isDatabaseUnavailable(error))
+  }
+  if (isDatabaseUnavailable(error)) {
     return new ApiError('service_unavailable', 'Database unavailable');
+  }
   return new ApiError('internal_error', 'Internal server error');
 }
 

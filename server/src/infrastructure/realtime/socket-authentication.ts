@@ -52,8 +52,9 @@ export async function disconnectOutdatedSockets(
 
   for (const socket of sockets) {
     const joinedRooms = [...socket.rooms].filter(room => room !== socket.id);
-    if (toRoomKey(joinedRooms) !== expectedRoomKeys.get(socket.data.sessionId))
+    if (toRoomKey(joinedRooms) !== expectedRoomKeys.get(socket.data.sessionId)) {
       socket.disconnect(true);
+    }
   }
 }
 

@@ -24,8 +24,9 @@ async function listHelpChanges(executor: Executor, userId: string): Promise<Help
     .innerJoin(alerts, eq(alerts.id, helpRequests.alertId))
     .where(and(eq(helpRequests.userId, userId), ne(helpRequests.status, 'resolved')));
   const changes: HelpChange[] = [];
-  for (const origin of origins)
+  for (const origin of origins) {
     changes.push({ ...origin, recipients: await listHelpRecipients(executor, origin) });
+  }
   return changes;
 }
 

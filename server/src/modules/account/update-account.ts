@@ -10,8 +10,9 @@ export async function updateAccount(
   caller: Caller,
   changes: AccountUpdate,
 ): Promise<Account> {
-  if (Object.keys(changes).length > 0)
+  if (Object.keys(changes).length > 0) {
     await db.update(users).set(changes).where(eq(users.id, caller.userId));
+  }
   if (changes.pushToken) await pushSender.register(changes.pushToken);
   return getAccount(db, caller.membershipId);
 }

@@ -20,8 +20,9 @@ export function isVisibleAlert(caller: Actor): SQL {
 
 function toSentAlert(row: JoinedAlertRow): SentAlert {
   const alert = toAlert(row);
-  if (!alert.sentAt)
+  if (!alert.sentAt) {
     throw new Error(`Expected alert ${alert.id} to be sent, found ${alert.status}`);
+  }
   const { previousAlertId, replacedByAlertId } = row.alert;
   return { ...alert, sentAt: alert.sentAt, previousAlertId, replacedByAlertId, checkIn: null };
 }

@@ -47,10 +47,12 @@ export async function getOpenInvite(
   const { invite, membership, organization } = row;
   if (invite.acceptedAt) throw new ApiError('invite_used', 'token was already accepted');
   if (membership.status !== 'invited') throw createInvalidInviteError();
-  if (!organization.subscriptionActive)
+  if (!organization.subscriptionActive) {
     throw new ApiError('not_set_up', "The organization's subscription is inactive");
-  if (clock.now() >= addDays(membership.invitedAt, INVITE_LIFETIME_DAYS))
+  }
+  if (clock.now() >= addDays(membership.invitedAt, INVITE_LIFETIME_DAYS)) {
     throw new ApiError('invite_expired', `token is older than ${INVITE_LIFETIME_DAYS} days`);
+  }
 
   const { email, role } = membership;
   return { id, membershipId: membership.id, email, role, organizationName: organization.name };

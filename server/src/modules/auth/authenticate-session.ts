@@ -86,8 +86,9 @@ export function createSessionAuthenticator({
   return {
     async authenticateToken(sessionToken) {
       const caller = await loadCaller(hashToken(config.SESSION_SECRET, sessionToken));
-      if (!caller)
+      if (!caller) {
         throw new ApiError('unauthorized', 'The session token is missing, expired or revoked');
+      }
       return caller;
     },
     async listSessionIdentities(sessionIds) {

@@ -59,8 +59,9 @@ async function checkCredentials(
     // Concurrent guesses all pass the first check, and may have failed during `verify`.
     const failureCount = await readCounter(context, accountFailures);
     if (failureCount >= maxFailureCount) throw createThrottleError();
-    if (failureCount > 0)
+    if (failureCount > 0) {
       await deleteAccountCounters(context.db, context.config.SESSION_SECRET, email);
+    }
     return member.membershipId;
   }
 

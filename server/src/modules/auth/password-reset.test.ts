@@ -93,8 +93,9 @@ test('a request for an unknown address succeeds and sends nothing', async () => 
 
 test('requests for one address are limited', async () => {
   const { employee } = await server.createOrganization();
-  for (let index = 0; index < MAX_RESET_REQUEST_COUNT; index += 1)
+  for (let index = 0; index < MAX_RESET_REQUEST_COUNT; index += 1) {
     await requestReset(employee.email);
+  }
 
   await expect(requestReset(employee.email)).rejects.toMatchObject({ status: 429 });
 });

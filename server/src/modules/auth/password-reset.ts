@@ -39,8 +39,9 @@ interface OpenReset {
 /** Answers alike whether or not `email` belongs to a member. */
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
   const requestCount = await incrementCounter(context, { name: 'account-resets', subject: email });
-  if (requestCount > MAX_RESET_REQUEST_COUNT)
+  if (requestCount > MAX_RESET_REQUEST_COUNT) {
     throw new ApiError('rate_limited', 'Too many password reset requests for email');
+  }
   const member = await findMemberWithAccess(context.db, email);
   if (!member) return;
 

@@ -89,8 +89,9 @@ export async function refreshSession(
       ),
     )
     .returning({ id: sessions.id });
-  if (refreshedRows.length === 0)
+  if (refreshedRows.length === 0) {
     throw new ApiError('unauthorized', 'refreshToken is invalid, expired or revoked');
+  }
   return tokens;
 }
 

@@ -28,8 +28,9 @@ export function getResponseFailureCause({
   if (status < 400) return 'webhook_redirected';
   if (body.includes('channel_is_archived')) return 'channel_archived';
   // Teams answers 400 for a workflow that was switched off.
-  if (status === 404 || status === 410 || body.includes('WorkflowTriggerIsNotEnabled'))
+  if (status === 404 || status === 410 || body.includes('WorkflowTriggerIsNotEnabled')) {
     return 'webhook_not_found';
+  }
   if (status === 401 || status === 403) return 'webhook_forbidden';
   if (status === 408) return 'timeout';
   if (status === 429) return 'rate_limited';

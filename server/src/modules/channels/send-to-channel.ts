@@ -79,7 +79,8 @@ export async function sendToChannel(
   const failure = await (type === 'email'
     ? emailAddresses(context, target, message, options)
     : postToWebhook(context, target, buildPayload(message)));
-  if (failure)
+  if (failure) {
     context.logger.warn({ channelId: id, type, cause: failure.cause }, 'Channel send failed');
+  }
   return failure;
 }

@@ -26,11 +26,13 @@ const MIN_SECRET_LENGTH = 16;
 export function parseTarget({ type, target }: ChannelInput): string {
   const text = Array.isArray(target) ? joinAddresses(target) : target.trim();
   const problem = findTargetProblem(type, text);
-  if (problem)
+  if (problem) {
     throw new ApiError('invalid_request', `body.target: ${PROBLEM_MESSAGES[problem.code]}`);
+  }
   if (type === 'email') return joinAddresses(splitAddresses(text));
-  if (hasNonPublicHost(text))
+  if (hasNonPublicHost(text)) {
     throw new ApiError('webhook_not_public', 'body.target: the host is not a public address');
+  }
   return text;
 }
 

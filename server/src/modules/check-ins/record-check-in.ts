@@ -45,8 +45,9 @@ export async function recordCheckIn(
 ): Promise<CheckIn> {
   const tap = { ...input, actor, alertId: alertId.toLowerCase(), receivedAt: context.clock.now() };
   const { siteId, clampedAt, isRecorded, isWholeCheckIn } = await commitTap(context, tap);
-  if (isRecorded)
+  if (isRecorded) {
     context.realtime.emitToSiteLeadsThrottled(siteId, 'checkin:updated', { alertId: tap.alertId });
+  }
 
   if (isWholeCheckIn) {
     const checkIn = {

@@ -108,8 +108,9 @@ async function storeTapBatch(
   taps: [Tap, ...Tap[]],
 ): Promise<(StatementRow | undefined)[]> {
   const firstTaps = new Map<string, Tap>();
-  for (const tap of taps)
+  for (const tap of taps) {
     if (!firstTaps.has(tap.actor.userId)) firstTaps.set(tap.actor.userId, tap);
+  }
 
   const query = dialect.sqlToQuery(
     buildStatement(taps[0], [...firstTaps.values()], hasNoHelpRequest),

@@ -31,6 +31,7 @@ export async function confirmReceipts(
     .prepare('confirm_receipts')
     .execute();
 
-  for (const { alertId, siteId } of newReceipts)
+  for (const { alertId, siteId } of newReceipts) {
     realtime.emitToSiteLeadsThrottled(siteId, 'checkin:updated', { alertId });
+  }
 }

@@ -73,8 +73,9 @@ async function assertLeadsRemain(
   const ledSiteIds = new Set(isActiveLead(values) ? values.siteIds : []);
   const solelyLedSites = await listSolelyLedSites(transaction, member.id);
   const leadlessSite = solelyLedSites.find(site => !ledSiteIds.has(site.id));
-  if (leadlessSite)
+  if (leadlessSite) {
     throw new ApiError('last_lead', `The member is the last lead of site ${leadlessSite.id}`);
+  }
   if (isActiveLead(values)) return;
 
   const otherLeadCount = await transaction.$count(
@@ -86,8 +87,9 @@ async function assertLeadsRemain(
       eq(memberships.status, 'active'),
     ),
   );
-  if (otherLeadCount === 0)
+  if (otherLeadCount === 0) {
     throw new ApiError('last_lead', 'The member is the last lead of the organization');
+  }
 }
 
 /**
@@ -106,9 +108,9 @@ export async function applyMembershipChange(
     status: resolveStatus(member, change.status ?? member.status),
     siteIds: resolveSiteIds(scope, member, change.siteIds ?? member.siteIds),
   };
-  if (values.role !== member.role || values.status !== member.status)
+  if (values.role !== member.role || values.status !== member.status) {
     assertHoldsAllSites(scope, member.siteIds);
-  else if (values.siteIds.join() === member.siteIds.join()) return [];
+  } else if (values.siteIds.join() === member.siteIds.join()) return [];
   if (isActiveLead(member)) await assertLeadsRemain(transaction, member, values);
 
   try {
@@ -118,8 +120,9 @@ export async function applyMembershipChange(
     throw new ApiError('active_elsewhere', 'The user is active in another organization');
   }
   if (values.status === 'deactivated') await revokeMembershipSessions(transaction, [member.id]);
-  if (values.status === 'invited' && member.status === 'deactivated')
+  if (values.status === 'invited' && member.status === 'deactivated') {
     await issueInvites(transaction, [member.id], now);
+  }
   return member.status === 'active' && member.userId ? [member.userId] : [];
 }
 

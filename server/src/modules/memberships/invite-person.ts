@@ -54,8 +54,9 @@ export async function invitePerson(
   const { person, changedUserIds } = await db.transaction(async transaction => {
     const scope = await lockLeadScope(transaction, caller);
     const siteIds = toGrantedSiteIds(scope, input.siteIds);
-    if (siteIds.length === 0)
+    if (siteIds.length === 0) {
       throw new ApiError('not_found', 'body.siteIds: every site is archived');
+    }
     const invite = { ...input, siteIds };
 
     const [member] = await transaction
@@ -77,8 +78,9 @@ export function resendInvite({ db, clock }: Context, caller: Caller, id: string)
   return db.transaction(async transaction => {
     const scope = await lockLeadScope(transaction, caller);
     const member = await lockMembership(transaction, scope, id);
-    if (member.status !== 'invited')
+    if (member.status !== 'invited') {
       throw new ApiError('invite_not_pending', `Person ${id} has status ${member.status}`);
+    }
     await issueInvites(transaction, [id], clock.now());
     return getChangedPerson(transaction, scope, id);
   });

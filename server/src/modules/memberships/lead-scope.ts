@@ -48,8 +48,9 @@ export async function lockLeadScope(transaction: Executor, caller: Actor): Promi
     .select()
     .from(memberships)
     .where(eq(memberships.id, caller.membershipId));
-  if (membership?.role !== 'lead' || membership.status !== 'active')
+  if (membership?.role !== 'lead' || membership.status !== 'active') {
     throw new ApiError('forbidden', 'The caller is no longer an active lead');
+  }
   return loadLeadScope(transaction, membership);
 }
 

@@ -31,8 +31,9 @@ async function resolveSiteIds(
     .where(and(eq(sites.orgId, orgId), isNull(sites.archivedAt)));
   const knownIds = rows.map(row => row.id);
   const unknownId = siteIds?.find(id => !knownIds.includes(id));
-  if (unknownId)
+  if (unknownId) {
     throw new ApiError('not_found', `Site ${unknownId} not found in organization ${orgId}`);
+  }
   return [...new Set(siteIds ?? knownIds)];
 }
 
@@ -44,8 +45,9 @@ export function inviteLead(
 ): Promise<LeadInvitation> {
   const { orgId, email } = values;
   return executor.transaction(async transaction => {
-    if (!(await getOrganization(transaction, orgId)).subscriptionActive)
+    if (!(await getOrganization(transaction, orgId)).subscriptionActive) {
       throw new ApiError('not_set_up', `The subscription of organization ${orgId} is off`);
+    }
     const siteIds = await resolveSiteIds(transaction, values);
     const membership = getOnlyRow(
       await transaction

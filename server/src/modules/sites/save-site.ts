@@ -15,8 +15,9 @@ type LocationValues = Pick<SiteRow, 'zoneCodes' | 'lookupZoneCodes' | 'timeZone'
 function assertNameIsUnique(scope: LeadScope, name: string, ownSiteId?: string): void {
   const normalizedName = normalizeSiteName(name);
   for (const [id, otherName] of scope.siteNames) {
-    if (id !== ownSiteId && normalizeSiteName(otherName) === normalizedName)
+    if (id !== ownSiteId && normalizeSiteName(otherName) === normalizedName) {
       throw new ApiError('duplicate_site_name', 'body.name: another site has this name');
+    }
   }
 }
 
@@ -43,12 +44,14 @@ async function resolveLocation(
   input: SiteInput,
 ): Promise<LocationValues> {
   const typedCodes = getTypedCodes(site, input.zoneCodes);
-  if (input.lat !== site.lat || input.lon !== site.lon)
+  if (input.lat !== site.lat || input.lon !== site.lon) {
     return buildLocationValues(typedCodes, await lookUpSiteLocation(context, input));
+  }
 
   const storedLookup = { zoneCodes: site.lookupZoneCodes, timeZone: site.timeZone };
-  if (getTypedCodes(site).every(code => typedCodes.includes(code)))
+  if (getTypedCodes(site).every(code => typedCodes.includes(code))) {
     return buildLocationValues(typedCodes, storedLookup);
+  }
 
   // A removed code may be the site's own zone. A null `timeZone` makes the refresh job look it up.
   const lookup = await lookUpSiteLocation(context, input);

@@ -46,7 +46,10 @@ export async function lookUpSiteLocation(
     return { zoneCodes: [forecastZone ?? [], county ?? []].flat(), timeZone };
   } catch (error) {
     if (isOutsideCoverageError(error)) {
-      throw new ApiError('outside_coverage', `lat,lon ${formatPoint(point)} is outside NWS coverage`);
+      throw new ApiError(
+        'outside_coverage',
+        `lat,lon ${formatPoint(point)} is outside NWS coverage`,
+      );
     }
     context.logger.warn({ err: error }, 'NWS point lookup failed');
     return null;

@@ -17,8 +17,9 @@ interface EmptyFeedProps {
 export function EmptyFeed({ query, site, onClearFilter }: EmptyFeedProps): ReactElement {
   const { t } = useTranslation();
   if (!query.data) return <QueryPlaceholder query={query} />;
-  if (!site)
+  if (!site) {
     return <EmptyState title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />;
+  }
   return (
     <EmptyState
       title={t('alerts.feed.emptySiteTitle')}

@@ -37,8 +37,9 @@ export function LockScreen({ isInBackground, onUnlocked }: LockScreenProps): Rea
   const showPrompt = useCallback(async () => {
     setIsPasswordChosen(false);
     setIsPrompting(true);
-    if (await dispatch(unlockWithBiometrics(t('auth.lock.prompt'), t('common.cancel'))))
+    if (await dispatch(unlockWithBiometrics(t('auth.lock.prompt'), t('common.cancel')))) {
       onUnlocked();
+    }
     setIsPrompting(false);
   }, [dispatch, onUnlocked, t]);
 

@@ -17,9 +17,9 @@ export function PasswordUnlockForm({ onUnlocked }: { onUnlocked: () => void }): 
   });
 
   function showError(error: unknown): void {
-    if (toRequestError(error).code === 'invalid_credentials')
+    if (toRequestError(error).code === 'invalid_credentials') {
       setError('password', { message: t('auth.lock.wrongPassword') });
-    else setError('root', { message: getErrorMessage(error) });
+    } else setError('root', { message: getErrorMessage(error) });
   }
 
   function submitForm(): void {

@@ -61,9 +61,9 @@ export function useRecipients(latestDraft: DraftDetail, { form, values }: DraftF
   }));
 
   function toggleChannel(type: DeliveryType): void {
-    if (availableChannels.includes(type))
+    if (availableChannels.includes(type)) {
       form.setValue('channels', toggleItem(values.channels, type));
-    else setDeclinedChannels(toggleItem(declinedChannels, type));
+    } else setDeclinedChannels(toggleItem(declinedChannels, type));
   }
 
   return {

@@ -69,8 +69,9 @@ function ImportSteps({ sites }: { sites: Site[] }): ReactElement {
   const { rows } = step.result;
   const changeCount = countRows(rows, 'invited', 'updated');
   const skippedCount = countRows(rows, 'skipped');
-  if (step.name === 'importing')
+  if (step.name === 'importing') {
     return <PendingStep title={t('people.import.importing', { count: changeCount })} />;
+  }
 
   const footer =
     step.name === 'preview' ? (

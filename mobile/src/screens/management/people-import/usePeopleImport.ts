@@ -46,8 +46,9 @@ export function usePeopleImport(): PeopleImport {
       const pickedDocument = await documentPicker.pickSpreadsheet();
       if (!pickedDocument) return;
       const { name: fileName, byteCount } = pickedDocument;
-      if (byteCount !== null && byteCount > LIMITS.importFileBytes)
+      if (byteCount !== null && byteCount > LIMITS.importFileBytes) {
         return setStep({ name: 'choosing', fileName, errorMessage: getSizeMessage() });
+      }
       setStep({ name: 'checking', fileName });
       setStep(await previewFile(fileName, await pickedDocument.readBytes()));
     } catch {

@@ -130,8 +130,9 @@ function PersonForm({ person, sites, query }: PersonFormProps): ReactElement {
 export function PersonEditScreen({ route }: ScreenProps<'PersonEdit'>): ReactElement {
   const personQuery = useGetPersonQuery(route.params.personId);
   const sitesQuery = useListSitesQuery();
-  if (personQuery.data && sitesQuery.data)
+  if (personQuery.data && sitesQuery.data) {
     return <PersonForm person={personQuery.data} sites={sitesQuery.data} query={personQuery} />;
+  }
   return (
     <StackScreen>
       <QueryPlaceholder query={personQuery.data ? sitesQuery : personQuery} />

@@ -29,8 +29,9 @@ const zoneCodesSchema = z.string().transform((text, context) => {
     .filter(Boolean);
   const invalidCode = codes.find(code => !zoneCodeSchema.safeParse(code).success);
   if (invalidCode) context.addIssue(t('sites.edit.zoneCodeError', { code: invalidCode }));
-  if (codes.length > MAX_ZONE_CODE_COUNT)
+  if (codes.length > MAX_ZONE_CODE_COUNT) {
     context.addIssue(t('sites.edit.zoneCodeCountError', { count: MAX_ZONE_CODE_COUNT }));
+  }
   return codes;
 });
 

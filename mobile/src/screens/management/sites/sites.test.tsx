@@ -88,8 +88,9 @@ describe('the site form', () => {
     await fillNewSite();
     const pair = '40.5, -79.9';
     await typeText('Latitude', '');
-    for (let length = 1; length <= pair.length; length += 1)
+    for (let length = 1; length <= pair.length; length += 1) {
       await typeText('Latitude', pair.slice(0, length));
+    }
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue(pair);
 
     fireEvent(screen.getByLabelText('Latitude'), 'blur');

@@ -30,8 +30,9 @@ export async function handleHelpRequest(
     await selectHelpRequests(db, and(isRequest, canHandleHelpRequest(lead))),
     'Help request',
   );
-  if (status === 'acknowledged' && request.userId === lead.userId)
+  if (status === 'acknowledged' && request.userId === lead.userId) {
     throw new ApiError('forbidden', 'A lead cannot acknowledge their own help request');
+  }
 
   const helpChange = await db.transaction(async transaction => {
     const now = clock.now();
@@ -50,8 +51,9 @@ export async function handleHelpRequest(
         createdAt: now,
       },
     ]);
-    if (status === 'acknowledged')
+    if (status === 'acknowledged') {
       await enqueueJob(transaction, notifyHelpUpdateJob, { helpRequestId, update: status });
+    }
     return { ...request, recipients: await listHelpRecipients(transaction, request) };
   });
   if (helpChange) emitHelpChange(realtime, helpChange);

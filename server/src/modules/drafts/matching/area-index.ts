@@ -62,8 +62,9 @@ export function createAreaIndex(sourceEvents: SourceEvent[]): (site: SiteArea) =
     }
     // The point query decides only where zone codes cannot.
     for (const sourceEvent of (site.pointEventIds ?? []).flatMap(id => eventsById.get(id) ?? [])) {
-      if (site.zoneCodes.length === 0 || !hasArea(sourceEvent))
+      if (site.zoneCodes.length === 0 || !hasArea(sourceEvent)) {
         addMatch(sourceEvent, 'point_query');
+      }
     }
     return [...matches.values()];
   };

@@ -170,14 +170,12 @@ test('two hazards with the same event name get a draft each', async () => {
 
 test('a draft starts with every delivery type that its site has', async () => {
   const { lead, site, buildFeature } = await createSite();
-  await db
-    .insert(channels)
-    .values({
-      orgId: site.orgId,
-      siteId: site.id,
-      type: 'email',
-      target: 'dispatch@lakeside.example',
-    });
+  await db.insert(channels).values({
+    orgId: site.orgId,
+    siteId: site.id,
+    type: 'email',
+    target: 'dispatch@lakeside.example',
+  });
 
   await publish(buildFeature());
 

@@ -24,8 +24,9 @@ test('a batch of drafts gives each lead one email about their own sites', async 
   });
   // A future time keeps the batch open however long the inserts take.
   const createdAt = addMinutes(server.context.clock.now(), 1);
-  for (const site of [erieSite, buffaloSite, buffaloSite])
+  for (const site of [erieSite, buffaloSite, buffaloSite]) {
     await insertDraft(server.context, site, { createdAt });
+  }
 
   await server.advanceClock(MINUTE_MS + BATCH_DELAY_MS);
   await server.advanceClock(BATCH_DELAY_MS);

@@ -79,8 +79,9 @@ function parseRow(
   if (hasMalformedQuotes) return skipRow('malformed_quotes');
   // An unquoted list of sites spills into further cells. Only in the last column is that unambiguous.
   const extraCells = cells.slice(header.columnCount);
-  if (hasContent(extraCells) && !header.siteIndexes.includes(header.columnCount - 1))
+  if (hasContent(extraCells) && !header.siteIndexes.includes(header.columnCount - 1)) {
     return skipRow('extra_cells');
+  }
   if (!email) return skipRow(address === '' ? 'missing_email' : 'invalid_email');
 
   const roleCell = getCell(header.roleIndex);
@@ -131,8 +132,9 @@ export function parsePeopleTable(rows: TableRow[], scope: SiteScope): ParsedPeop
   const dataRows = rows
     .slice(header.rowIndex + 1)
     .filter(({ cells }) => cells[header.emailIndex]?.includes('@') || !isHeaderRow(cells));
-  if (dataRows.length === 0)
+  if (dataRows.length === 0) {
     throw new ApiError('import_no_people', 'The file has no rows below its header');
+  }
   if (dataRows.length > LIMITS.importRowCount) throw createRowLimitError();
 
   const matchSites = createSiteMatcher(scope);

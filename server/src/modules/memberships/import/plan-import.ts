@@ -38,12 +38,14 @@ export function planImport(
     }
     // An outdated staff list must not give a former employee their access back.
     if (member.status === 'deactivated') return buildSkippedRow(entry, 'deactivated');
-    if (role !== member.role && !holdsAllSites(scope, member.siteIds))
+    if (role !== member.role && !holdsAllSites(scope, member.siteIds)) {
       return buildSkippedRow(entry, 'sites_not_held');
+    }
 
     const siteIds = [...new Set([...member.siteIds, ...entry.siteIds])];
-    if (role === member.role && siteIds.length === member.siteIds.length)
+    if (role === member.role && siteIds.length === member.siteIds.length) {
       return { ...entry, role, importStatus: 'unchanged' };
+    }
     updates.push({ email, role, siteIds });
     return { ...entry, role, importStatus: 'updated' };
   }

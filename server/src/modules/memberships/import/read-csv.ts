@@ -37,11 +37,12 @@ function countLines(cells: string[]): number {
 
 export function readCsvRows(file: Buffer): TableRow[] {
   const text = iconv.decode(file, detectEncoding(file)).replace(/\r\n?/g, '\n');
-  if (text.includes('\0'))
+  if (text.includes('\0')) {
     throw new ApiError(
       'import_unreadable_file',
       'The file is neither CSV text nor an xlsx workbook',
     );
+  }
 
   const rows: TableRow[] = [];
   let lineNumber = 1;

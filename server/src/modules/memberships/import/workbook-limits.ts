@@ -21,23 +21,26 @@ function inflateXmlEntries(file: Buffer): Map<string, Buffer> {
   let expandedByteCount = 0;
   const unzip = new Unzip(entry => {
     entryCount += 1;
-    if (entryCount > MAX_ENTRY_COUNT)
+    if (entryCount > MAX_ENTRY_COUNT) {
       throw createSizeError(`The workbook has more than ${MAX_ENTRY_COUNT} parts`);
+    }
     if (!/\.(xml|rels)$/.test(entry.name)) return;
     const chunks: Uint8Array[] = [];
     entry.ondata = (error, chunk, isFinal) => {
       if (error) throw error;
       expandedByteCount += chunk.length;
-      if (expandedByteCount > MAX_EXPANDED_BYTES)
+      if (expandedByteCount > MAX_EXPANDED_BYTES) {
         throw createSizeError(`The workbook expands to more than ${MAX_EXPANDED_BYTES} bytes`);
+      }
       chunks.push(chunk);
       if (isFinal) entries.set(entry.name, Buffer.concat(chunks));
     };
     entry.start();
   });
   unzip.register(UnzipInflate);
-  for (let offset = 0; offset < file.length; offset += CHUNK_BYTES)
+  for (let offset = 0; offset < file.length; offset += CHUNK_BYTES) {
     unzip.push(file.subarray(offset, offset + CHUNK_BYTES), offset + CHUNK_BYTES >= file.length);
+  }
   return entries;
 }
 
@@ -68,7 +71,8 @@ export function expandWorkbook(file: Buffer): Uint8Array {
   const entries = inflateXmlEntries(file);
   let cellCount = 0;
   for (const xml of entries.values()) cellCount += countGridCells(xml.toString());
-  if (cellCount > MAX_GRID_CELL_COUNT)
+  if (cellCount > MAX_GRID_CELL_COUNT) {
     throw createSizeError(`The sheets span more than ${MAX_GRID_CELL_COUNT} cells`);
+  }
   return zipSync(Object.fromEntries(entries), { level: 0 });
 }
