@@ -48,6 +48,7 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
+      'no-console': 'off',
       // Asymmetric matchers such as expect.any() are typed as `any`.
       '@typescript-eslint/no-unsafe-assignment': 'off',
     },

@@ -71,7 +71,7 @@ export async function createCluster() {
     employee: await createMember('employee'),
     insertDraft: () => insertDraft(context, site, { channels: ['push', 'slack', 'email'] }),
     /** `databaseUrl` can name a proxy in front of the cluster's database. */
-    async startProcess(databaseUrl = database.url) {
+    startProcess: async (databaseUrl = database.url) => {
       const serverProcess = await startServerProcess(getTypeScriptArguments(ENTRY_POINT), {
         ...variables,
         DATABASE_URL: databaseUrl,
@@ -80,7 +80,7 @@ export async function createCluster() {
       return serverProcess;
     },
     /** Counts the jobs that are running or due. */
-    async countActiveJobs(namePattern = '%') {
+    countActiveJobs: async (namePattern = '%') => {
       const { rowCount } = await db.$client.query(
         'select from graphile_worker.jobs where (locked_at is not null or run_at <= now()) and task_identifier like $1',
         [namePattern],

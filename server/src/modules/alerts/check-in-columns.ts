@@ -31,10 +31,18 @@ export interface JoinedCheckInRow {
 }
 
 export function toCheckIn({ checkIn, helpRequest, leadName }: JoinedCheckInRow): CheckIn {
+  const { alertId, userId, response, note, updatedAt } = checkIn;
   return {
-    ...checkIn,
-    id: `${checkIn.alertId}_${checkIn.userId}`,
-    updatedAt: checkIn.updatedAt.toISOString(),
-    helpRequest: helpRequest && { ...helpRequest, leadName },
+    id: `${alertId}_${userId}`,
+    alertId,
+    userId,
+    response,
+    note,
+    updatedAt: updatedAt.toISOString(),
+    helpRequest: helpRequest && {
+      status: helpRequest.status,
+      hasRecipients: helpRequest.hasRecipients,
+      leadName,
+    },
   };
 }

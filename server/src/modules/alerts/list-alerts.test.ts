@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { insertDraft, insertSentAlert, insertSite } from '@frostcall/dev/seed/factories';
+import { routes } from '@frostcall/contract';
+import {
+  insertDraft,
+  insertSentAlert,
+  insertSite,
+  insertSourceEvent,
+} from '@frostcall/dev/seed/factories';
 import { subMinutes } from 'date-fns/subMinutes';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../../../test/setup-server';
@@ -79,4 +85,20 @@ test('simultaneous callers each get the alerts of their own sites', async () => 
   );
 
   expect(pages.map(page => page.items.length)).toEqual([1, 0]);
+});
+
+test("the feed holds exactly the contract's fields", async () => {
+  const { employee, site } = await server.createOrganization();
+  const sourceEvent = await insertSourceEvent(server.context);
+  const alert = await insertSentAlert(server.context, site, { sourceEventId: sourceEvent.id });
+  const body = {
+    requestId: randomUUID(),
+    response: 'need_help',
+    updatedAt: new Date().toISOString(),
+  } as const;
+  await employee.putCheckIn({ params: alert, body });
+
+  const page = await employee.listAlerts();
+
+  expect(page).toEqual(routes.listAlerts.response.parse(page));
 });

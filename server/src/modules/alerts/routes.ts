@@ -8,7 +8,11 @@ export function createAlertModule(context: Context): ServerModule<typeof alertRo
   const loadAlertFeed = createAlertFeedLoader(context.db);
   return {
     handlers: {
-      listAlerts: ({ caller, query }) => loadAlertFeed({ caller, query }),
+      listAlerts({ caller, query, reply }) {
+        // The page is built field by field, so the costly filtering by the response schema is skipped.
+        reply.type('application/json; charset=utf-8').serializer(JSON.stringify);
+        return loadAlertFeed({ caller, query });
+      },
       getAlert: ({ caller, params }) => getAlert(context, caller, params.id),
     },
   };
