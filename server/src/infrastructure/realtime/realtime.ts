@@ -71,6 +71,8 @@ export function createRealtime({
       errorHandler: scheduleRecovery,
     }),
   });
+  // Socket.IO would keep each connection's upgrade request in memory, and nothing reads it.
+  io.engine.on('connection', (connection: { request: unknown }) => (connection.request = null));
   requireAuthentication(io, authenticator);
   io.on('recover', recoverMissedEvents);
   io.on('list-connected-users', (siteId, reply) => reply(listLocalUserIds(siteId)));
