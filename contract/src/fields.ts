@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 
-export const idSchema = z.uuid();
+/** Lower case, as PostgreSQL returns it, so that ids can be compared as strings. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.iso.datetime({ offset: true });
 

@@ -48,7 +48,7 @@ export const peoplePageSchema = createPageSchema(personSchema).extend({
 });
 export type PeoplePage = z.infer<typeof peoplePageSchema>;
 
-const siteIdsSchema = z.array(idSchema.toLowerCase());
+const siteIdsSchema = z.array(idSchema);
 
 export const personInviteSchema = z.object({
   email: emailSchema,

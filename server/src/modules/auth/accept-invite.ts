@@ -18,7 +18,7 @@ import { INVITE_TOKEN_PURPOSE } from './invites';
 import { invites } from './schema';
 import { createLoginResult } from './sessions';
 import { deleteAccountCounters } from './throttle';
-import { verifySignedId } from './tokens';
+import { verifySignedValue } from './tokens';
 
 interface OpenInvite extends Invite {
   id: string;
@@ -34,7 +34,7 @@ export async function getOpenInvite(
   { config, db, clock }: Context,
   token: string,
 ): Promise<OpenInvite> {
-  const id = verifySignedId(config.SESSION_SECRET, INVITE_TOKEN_PURPOSE, token);
+  const id = verifySignedValue(config.SESSION_SECRET, INVITE_TOKEN_PURPOSE, token);
   if (!id) throw createInvalidInviteError();
   const [row] = await db
     .select({ invite: invites, membership: memberships, organization: organizations })

@@ -3,12 +3,13 @@ import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import type { Executor } from '../../infrastructure/db/database';
 import { enqueueJobs, type Job } from '../../infrastructure/jobs/job';
 import { memberships } from '../memberships/schema';
 import { organizations } from '../organizations/schema';
 import { invites } from './schema';
-import { signId } from './tokens';
+import { signValue } from './tokens';
 
 export const INVITE_TOKEN_PURPOSE = 'invite';
 
@@ -27,13 +28,12 @@ export async function replaceInvites(
   membershipIds: string[],
   invitedAt: Date,
 ): Promise<string[]> {
-  const ids = sql`${sql.param(membershipIds)}::uuid[]`;
   await transaction
     .update(memberships)
     .set({ invitedAt })
-    .where(sql`${memberships.id} = any(${ids})`);
+    .where(isAnyOf(memberships.id, membershipIds));
   const { rows } = await transaction.execute<{ id: string }>(sql`
-    insert into ${invites} (membership_id) select distinct unnest(${ids})
+    insert into ${invites} (membership_id) select distinct unnest(${sql.param(membershipIds)}::uuid[])
     on conflict (membership_id) do update set id = excluded.id, emailed_at = null, accepted_at = null
     returning id`);
   return rows.map(row => row.id);
@@ -54,7 +54,7 @@ export async function issueInvites(
 }
 
 export function buildInviteUrl(config: Config, inviteId: string): string {
-  return `${config.PUBLIC_URL}/invite/${signId(config.SESSION_SECRET, INVITE_TOKEN_PURPOSE, inviteId)}`;
+  return `${config.PUBLIC_URL}/invite/${signValue(config.SESSION_SECRET, INVITE_TOKEN_PURPOSE, inviteId)}`;
 }
 
 /** Sends nothing when the invite was replaced, revoked or accepted in the meantime. */

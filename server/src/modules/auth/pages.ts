@@ -5,10 +5,10 @@ import {
   newPasswordSchema,
   type ErrorCode,
 } from '@frostcall/contract';
-import type { FastifyPluginCallback, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyPluginCallback, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { renderTemplate } from '../../infrastructure/templates';
+import { PAGE_ROUTE_OPTIONS, sendPage } from '../../infrastructure/http/send-page';
 import { getOpenInvite } from './accept-invite';
 import { getOpenReset, resetPassword } from './password-reset';
 
@@ -50,13 +50,6 @@ const resetFormSchema = z.object({ password: newPasswordSchema });
 
 type TokenRoute = { Params: { token: string } };
 
-function sendPage(reply: FastifyReply, templateName: string, data: object): FastifyReply {
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('Cache-Control', 'no-store')
-    .send(renderTemplate(templateName, data));
-}
-
 /** The pages that the emailed links open when the app does not. A GET never uses up a link. */
 export function createAuthPages(context: Context): FastifyPluginCallback {
   async function sendResetForm(reply: FastifyReply, token: string): Promise<FastifyReply> {
@@ -66,33 +59,41 @@ export function createAuthPages(context: Context): FastifyPluginCallback {
   }
 
   return (app, _options, done) => {
-    app.setErrorHandler((error, request, reply) => {
+    app.setErrorHandler<FastifyError>((error, request, reply) => {
       const message = error instanceof ApiError && ERROR_MESSAGES[error.code];
       if (message) return sendPage(reply.status(error.status), 'auth-message', message);
-      request.log.error({ err: error }, 'Page request failed');
-      return sendPage(reply.status(500), 'auth-message', UNEXPECTED_ERROR_MESSAGE);
-    });
-    const options = { schema: { hide: true } };
-
-    app.get<TokenRoute>('/invite/:token', options, async ({ params: { token } }, reply) => {
-      const invite = await getOpenInvite(context, token);
-      const url = `${context.config.PUBLIC_URL}/invite/${token}`;
-      return sendPage(reply, 'invite', { ...invite, token, url });
+      const status = error.statusCode ?? 500;
+      if (status >= 500) request.log.error({ err: error }, 'Page request failed');
+      return sendPage(reply.status(status), 'auth-message', UNEXPECTED_ERROR_MESSAGE);
     });
 
-    app.get<TokenRoute>('/reset-password/:token', options, ({ params }, reply) =>
+    app.get<TokenRoute>(
+      '/invite/:token',
+      PAGE_ROUTE_OPTIONS,
+      async ({ params: { token } }, reply) => {
+        const invite = await getOpenInvite(context, token);
+        const url = `${context.config.PUBLIC_URL}/invite/${token}`;
+        return sendPage(reply, 'invite', { ...invite, token, url });
+      },
+    );
+
+    app.get<TokenRoute>('/reset-password/:token', PAGE_ROUTE_OPTIONS, ({ params }, reply) =>
       sendResetForm(reply, params.token),
     );
 
-    app.post<TokenRoute>('/reset-password/:token', options, async ({ params, body }, reply) => {
-      const form = resetFormSchema.safeParse(body);
-      if (!form.success) return sendResetForm(reply.status(400), params.token);
-      await resetPassword(context, { token: params.token, password: form.data.password });
-      return sendPage(reply, 'auth-message', {
-        title: 'Your password is changed',
-        message: 'Open Frostcall on your phone and sign in with your new password.',
-      });
-    });
+    app.post<TokenRoute>(
+      '/reset-password/:token',
+      PAGE_ROUTE_OPTIONS,
+      async ({ params, body }, reply) => {
+        const form = resetFormSchema.safeParse(body);
+        if (!form.success) return sendResetForm(reply.status(400), params.token);
+        await resetPassword(context, { token: params.token, password: form.data.password });
+        return sendPage(reply, 'auth-message', {
+          title: 'Your password is changed',
+          message: 'Open Frostcall on your phone and sign in with your new password.',
+        });
+      },
+    );
     done();
   };
 }

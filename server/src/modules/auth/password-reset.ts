@@ -18,7 +18,7 @@ import { findMemberWithAccess } from './log-in';
 import { passwordResets } from './schema';
 import { hasAccess, revokeMembershipSessions } from './sessions';
 import { deleteAccountCounters, incrementCounter } from './throttle';
-import { signId, verifySignedId } from './tokens';
+import { signValue, verifySignedValue } from './tokens';
 
 const RESET_TOKEN_PURPOSE = 'password-reset';
 export const MAX_RESET_REQUEST_COUNT = 3;
@@ -77,7 +77,7 @@ export async function sendPasswordResetEmail(context: Context, resetId: string):
   const reset = await findOpenReset(context, resetId);
   if (!reset) return;
   const { PUBLIC_URL, SESSION_SECRET } = context.config;
-  const token = signId(SESSION_SECRET, RESET_TOKEN_PURPOSE, resetId);
+  const token = signValue(SESSION_SECRET, RESET_TOKEN_PURPOSE, resetId);
   await context.mailer.send({
     to: reset.email,
     messageKey: `password-reset-${resetId}`,
@@ -94,7 +94,7 @@ function createInvalidResetError(): ApiError {
 }
 
 export async function getOpenReset(context: Context, token: string): Promise<OpenReset> {
-  const resetId = verifySignedId(context.config.SESSION_SECRET, RESET_TOKEN_PURPOSE, token);
+  const resetId = verifySignedValue(context.config.SESSION_SECRET, RESET_TOKEN_PURPOSE, token);
   const reset = resetId && (await findOpenReset(context, resetId));
   if (!reset) throw createInvalidResetError();
   return reset;

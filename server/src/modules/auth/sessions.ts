@@ -2,6 +2,7 @@ import { ApiError, type LoginResult, type SessionTokens } from '@frostcall/contr
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import type { Executor } from '../../infrastructure/db/database';
 import { getAccount } from '../account/get-account';
 import { memberships } from '../memberships/schema';
@@ -115,7 +116,5 @@ export async function revokeMembershipSessions(
   executor: Executor,
   membershipIds: string[],
 ): Promise<void> {
-  await executor
-    .delete(sessions)
-    .where(sql`${sessions.membershipId} = any(${sql.param(membershipIds)}::uuid[])`);
+  await executor.delete(sessions).where(isAnyOf(sessions.membershipId, membershipIds));
 }

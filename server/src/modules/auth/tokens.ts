@@ -14,20 +14,21 @@ export function hashToken(secret: string, token: string): string {
   return deriveToken(secret, 'storage', token);
 }
 
-const UUID_LENGTH = 36;
+/** The length of a SHA-256 digest in base64url. */
+const SIGNATURE_LENGTH = 43;
 
 /**
- * The token of an emailed link: a row's id followed by its signature. A job can rebuild it from the
- * id alone, so neither the database nor the job queue holds a usable link.
+ * The token of an emailed link: `value`, such as a row's id, followed by its signature. A job can
+ * rebuild it from `value`, so neither the database nor the job queue holds a usable link.
  */
-export function signId(secret: string, purpose: string, id: string): string {
-  return id + deriveToken(secret, purpose, id);
+export function signValue(secret: string, purpose: string, value: string): string {
+  return value + deriveToken(secret, purpose, value);
 }
 
-/** Returns the id in a token from `signId`, or null when the signature does not match. */
-export function verifySignedId(secret: string, purpose: string, token: string): string | null {
-  const id = token.slice(0, UUID_LENGTH);
+/** Returns the value in a token from `signValue`, or null when the signature does not match. */
+export function verifySignedValue(secret: string, purpose: string, token: string): string | null {
+  const value = token.slice(0, -SIGNATURE_LENGTH);
   const actual = Buffer.from(token);
-  const expected = Buffer.from(signId(secret, purpose, id));
-  return actual.length === expected.length && timingSafeEqual(actual, expected) ? id : null;
+  const expected = Buffer.from(signValue(secret, purpose, value));
+  return actual.length === expected.length && timingSafeEqual(actual, expected) ? value : null;
 }

@@ -1,5 +1,5 @@
 import { deliveryTypeSchema, type DeliveryType } from '@frostcall/contract';
-import { sql } from 'drizzle-orm';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import type { Executor } from '../../infrastructure/db/database';
 import { channels } from './schema';
 
@@ -11,7 +11,7 @@ export async function loadDeliveryTypes(
   const rows = await executor
     .selectDistinct({ siteId: channels.siteId, type: channels.type })
     .from(channels)
-    .where(sql`${channels.siteId} = any(${sql.param(siteIds)}::uuid[])`);
+    .where(isAnyOf(channels.siteId, siteIds));
   const configuredKeys = new Set(rows.map(row => `${row.siteId}:${row.type}`));
   return siteId =>
     deliveryTypeSchema.options.filter(

@@ -15,6 +15,7 @@ import { decodeCursor, toPage } from '../../infrastructure/db/pagination';
 import { getOnlyRow, getRowOrNotFound } from '../../infrastructure/db/rows';
 import { isInScope, type Caller } from '../auth/caller';
 import { sites } from '../sites/schema';
+import { getSite } from '../sites/select-site';
 import { channels, type ChannelRow } from './schema';
 import { maskTarget, parseTarget } from './target';
 
@@ -22,20 +23,6 @@ const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export function toChannel({ orgId, createdAt, ...row }: ChannelRow): Channel {
   return { ...row, target: maskTarget(row), lastTestAt: row.lastTestAt?.toISOString() ?? null };
-}
-
-async function assertSiteInScope(db: Executor, caller: Caller, siteId: string): Promise<void> {
-  const rows = await db
-    .select({ id: sites.id })
-    .from(sites)
-    .where(
-      and(
-        eq(sites.id, siteId),
-        isInScope(caller, { orgId: sites.orgId, siteId: sites.id }),
-        isNull(sites.archivedAt),
-      ),
-    );
-  getRowOrNotFound(rows, 'Site');
 }
 
 export async function getChannelWithSite(
@@ -57,7 +44,7 @@ export async function listChannels(
   siteId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Channel>> {
-  await assertSiteInScope(db, caller, siteId);
+  await getSite(db, caller, siteId);
   const sortKey = cursor ? decodeCursor(cursor, sortKeySchema) : undefined;
   const rows = await db
     .select()
@@ -81,7 +68,7 @@ export async function createChannel(
   siteId: string,
   input: ChannelInput,
 ): Promise<Channel> {
-  await assertSiteInScope(db, caller, siteId);
+  await getSite(db, caller, siteId);
   const rows = await db
     .insert(channels)
     .values({

@@ -43,15 +43,15 @@ export async function recordCheckIn(
   alertId: string,
   input: CheckInInput,
 ): Promise<CheckIn> {
-  const tap = { ...input, actor, alertId: alertId.toLowerCase(), receivedAt: context.clock.now() };
+  const tap = { ...input, actor, alertId, receivedAt: context.clock.now() };
   const { siteId, clampedAt, isRecorded, isWholeCheckIn } = await commitTap(context, tap);
   if (isRecorded) {
-    context.realtime.emitToSiteLeadsThrottled(siteId, 'checkin:updated', { alertId: tap.alertId });
+    context.realtime.emitToSiteLeadsThrottled(siteId, 'checkin:updated', { alertId });
   }
 
   if (isWholeCheckIn) {
     const checkIn = {
-      alertId: tap.alertId,
+      alertId,
       userId: actor.userId,
       response: tap.response,
       note: tap.note || null,

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { FastifyPluginCallback, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { renderTemplate } from '../../infrastructure/templates';
+import { PAGE_ROUTE_OPTIONS, sendPage } from '../../infrastructure/http/send-page';
 import { users } from '../account/schema';
 import { alerts } from '../alerts/schema';
 import { getAlert } from '../alerts/sent-alerts';
@@ -64,13 +64,6 @@ async function findLinkHolder(context: Context, token: string): Promise<LinkHold
   return { actor, displayName, alert: await getAlert(context, actor, link.alertId) };
 }
 
-function sendPage(reply: FastifyReply, templateName: string, data: object): FastifyReply {
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('cache-control', 'no-store')
-    .send(renderTemplate(templateName, data));
-}
-
 function sendExpiredPage(reply: FastifyReply): FastifyReply {
   return sendPage(reply.status(404), 'check-in-expired', {
     lifetimeDays: CHECK_IN_LINK_LIFETIME_DAYS,
@@ -95,14 +88,14 @@ function sendCheckInPage(
 /** The page behind an email's link. Mail scanners open links, so only a POST records a response. */
 export function createCheckInPagePlugin(context: Context): FastifyPluginCallback {
   return (app, _options, done) => {
-    const routeOptions = { schema: { hide: true } };
+    const path = `${CHECK_IN_PATH}/:token`;
 
-    app.get<PageRoute>(`${CHECK_IN_PATH}/:token`, routeOptions, async ({ params }, reply) => {
+    app.get<PageRoute>(path, PAGE_ROUTE_OPTIONS, async ({ params }, reply) => {
       const holder = await findLinkHolder(context, params.token);
       return holder ? sendCheckInPage(reply, holder) : sendExpiredPage(reply);
     });
 
-    app.post<PageRoute>(`${CHECK_IN_PATH}/:token`, routeOptions, async (request, reply) => {
+    app.post<PageRoute>(path, PAGE_ROUTE_OPTIONS, async (request, reply) => {
       const holder = await findLinkHolder(context, request.params.token);
       if (!holder) return sendExpiredPage(reply);
       const { response, note } = formSchema.parse(request.body);

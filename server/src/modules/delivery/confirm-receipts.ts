@@ -1,5 +1,6 @@
 import { isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import { alerts } from '../alerts/schema';
 import { isVisibleAlert } from '../alerts/sent-alerts';
 import type { Caller } from '../auth/caller';
@@ -16,7 +17,7 @@ export async function confirmReceipts(
     .select(
       sql`select ${alerts.id}, ${caller.userId}::uuid, ${clock.now()}::timestamptz, null, null
         from ${alerts}
-        where ${alerts.id} = any(${sql.param(alertIds)}::uuid[]) and ${isVisibleAlert(caller)}
+        where ${isAnyOf(alerts.id, alertIds)} and ${isVisibleAlert(caller)}
         order by ${alerts.id}`,
     )
     .onConflictDoUpdate({

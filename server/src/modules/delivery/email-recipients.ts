@@ -1,5 +1,6 @@
 import type { SentAlert } from '@frostcall/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import type { Executor } from '../../infrastructure/db/database';
 import { users } from '../account/schema';
 import { hasAccess } from '../auth/sessions';
@@ -40,7 +41,7 @@ export function listEmailRecipients(
     .leftJoin(checkIns, and(eq(checkIns.alertId, alert.id), eq(checkIns.userId, users.id)))
     .where(
       and(
-        userIds && sql`${memberships.userId} = any(${sql.param(userIds)}::uuid[])`,
+        userIds && isAnyOf(memberships.userId, userIds),
         isActiveSiteMember(alert.siteId),
         hasAccess,
         eq(users.notificationsEnabled, true),

@@ -9,6 +9,7 @@ import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
 import { enqueueJobs } from '../../infrastructure/jobs/job';
+import { emitDraftEvents } from '../alerts/draft-events';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
@@ -16,13 +17,12 @@ import { loadDeliveryTypes } from '../channels/delivery-types';
 import { sendAlertJob } from '../delivery/send-alert';
 import { applyText } from './edit-draft';
 import { lockAlerts, lockDraft } from './lock-draft';
-import { emitDraftEvents } from './matching/apply-draft-changes';
 import { listRelatedDrafts } from './related-drafts';
 import { getDraft, type DraftRecord } from './select-drafts';
 
-type DraftReference = Pick<Draft, 'id' | 'version'>;
+type VersionedDraft = Pick<Draft, 'id' | 'version'>;
 
-const getIds = (drafts: DraftReference[]): string[] => drafts.map(draft => draft.id);
+const getIds = (drafts: VersionedDraft[]): string[] => drafts.map(draft => draft.id);
 
 /** Returns the locked drafts of `references`. Throws unless each is related to `draft` and unchanged. */
 async function getAdditionalDrafts(
@@ -30,7 +30,7 @@ async function getAdditionalDrafts(
   caller: Caller,
   now: Date,
   draft: DraftRecord,
-  references: DraftReference[],
+  references: VersionedDraft[],
 ): Promise<DraftRecord[]> {
   const relatedDrafts = await listRelatedDrafts(
     transaction,

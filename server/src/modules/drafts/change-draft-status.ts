@@ -1,11 +1,11 @@
 import { ApiError, canTransition, type Draft } from '@frostcall/contract';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { emitDraftEvents } from '../alerts/draft-events';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
 import { lockDraft } from './lock-draft';
-import { emitDraftEvents } from './matching/apply-draft-changes';
 import { getDraft } from './select-drafts';
 
 const AUDIT_EVENT_TYPES = { held: 'held', pending: 'released', discarded: 'discarded' } as const;

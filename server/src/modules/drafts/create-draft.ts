@@ -1,13 +1,12 @@
 import type { Draft, NewDraft } from '@frostcall/contract';
-import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { getOnlyRow, getRowOrNotFound } from '../../infrastructure/db/rows';
+import { getOnlyRow } from '../../infrastructure/db/rows';
+import { emitDraftEvents } from '../alerts/draft-events';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
-import { isInScope, type Caller } from '../auth/caller';
+import { type Caller } from '../auth/caller';
 import { loadDeliveryTypes } from '../channels/delivery-types';
-import { sites } from '../sites/schema';
-import { emitDraftEvents } from './matching/apply-draft-changes';
+import { lockSite } from '../sites/select-site';
 import { getDraft } from './select-drafts';
 
 /** Creates a pending draft from a lead's own message. It needs approval like any other. */
@@ -18,19 +17,7 @@ export async function createDraft(
 ): Promise<Draft> {
   const draft = await db.transaction(async transaction => {
     const now = clock.now();
-    const siteRows = await transaction
-      .select({ id: sites.id })
-      .from(sites)
-      .where(
-        and(
-          eq(sites.id, values.siteId),
-          isInScope(caller, { orgId: sites.orgId, siteId: sites.id }),
-          isNull(sites.archivedAt),
-        ),
-      )
-      // Waits for an archival that is under way, which would miss the new draft.
-      .for('share');
-    const site = getRowOrNotFound(siteRows, 'Site');
+    const site = await lockSite(transaction, caller, values.siteId);
     const getDeliveryTypes = await loadDeliveryTypes(transaction, [site.id]);
     const { id } = getOnlyRow(
       await transaction

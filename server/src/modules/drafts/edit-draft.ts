@@ -2,11 +2,11 @@ import type { Draft, DraftEdit, DraftText } from '@frostcall/contract';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
+import { emitDraftEvents } from '../alerts/draft-events';
 import { alerts } from '../alerts/schema';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
 import { lockDraft } from './lock-draft';
-import { emitDraftEvents } from './matching/apply-draft-changes';
 import { getDraft, type DraftRecord } from './select-drafts';
 
 /** Writes `text` to a locked draft as the caller's edit, unless it equals the stored text. */

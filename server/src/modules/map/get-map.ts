@@ -1,6 +1,7 @@
 import type { MapContent } from '@frostcall/contract';
-import { and, inArray, isNull } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import { isVisibleAlert, selectSentAlerts } from '../alerts/sent-alerts';
 import type { Caller } from '../auth/caller';
 import { sites } from '../sites/schema';
@@ -22,7 +23,7 @@ export async function getMap({ db, clock }: Context, caller: Caller): Promise<Ma
   const alertedSites = await db
     .select({ zoneCodes: sites.zoneCodes })
     .from(sites)
-    .where(inArray(sites.id, [...new Set(alerts.map(alert => alert.siteId))]));
+    .where(isAnyOf(sites.id, [...new Set(alerts.map(alert => alert.siteId))]));
   const siteZoneCodes = new Set(alertedSites.flatMap(site => site.zoneCodes));
   return { alerts, areas: await listAreas(db, sourceEventIds, siteZoneCodes) };
 }

@@ -1,12 +1,13 @@
 import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
-import type { Database } from '../../infrastructure/db/database';
+import type { Database, Executor } from '../../infrastructure/db/database';
 import { getOnlyRow } from '../../infrastructure/db/rows';
-import { enqueueJob } from '../../infrastructure/jobs/job';
+import { enqueueJob, enqueueJobs } from '../../infrastructure/jobs/job';
 import { disconnectUsersJob } from '../auth/disconnect-users-job';
 import { revokeMembershipSessions } from '../auth/sessions';
 import { memberships } from '../memberships/schema';
 import { isActiveSiteMember } from '../memberships/site-members';
 import { sites } from '../sites/schema';
+import { matchSiteJob } from '../weather/match-jobs';
 import { getOrganization } from './get-organization';
 import { inviteLead, type LeadInvitation } from './invite-lead';
 import { organizations, type OrganizationRow } from './schema';
@@ -79,7 +80,29 @@ export async function listOrganizations(db: Database): Promise<OrganizationSumma
 export type OrganizationChanges =
   { subscriptionActive: boolean } | { publicAlertsEnabled: boolean };
 
-/** Switching a subscription off also signs every member out. */
+async function signOutMembers(transaction: Executor, orgId: string): Promise<void> {
+  const members = await transaction
+    .select({ id: memberships.id, userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.orgId, orgId), eq(memberships.status, 'active')));
+  await revokeMembershipSessions(
+    transaction,
+    members.map(member => member.id),
+  );
+  await enqueueJob(transaction, disconnectUsersJob, {
+    userIds: members.flatMap(member => member.userId ?? []),
+  });
+}
+
+async function enqueueSiteMatching(transaction: Executor, orgId: string): Promise<void> {
+  const payloads = await transaction
+    .select({ siteId: sites.id })
+    .from(sites)
+    .where(and(eq(sites.orgId, orgId), isNull(sites.archivedAt)));
+  await enqueueJobs(transaction, matchSiteJob, payloads);
+}
+
+/** Switching a subscription off signs every member out. Switching either setting on drafts the alerts in force. */
 export function updateOrganization(
   db: Database,
   orgId: string,
@@ -88,19 +111,8 @@ export function updateOrganization(
   return db.transaction(async transaction => {
     const organization = { ...(await getOrganization(transaction, orgId)), ...changes };
     await transaction.update(organizations).set(changes).where(eq(organizations.id, orgId));
-    if (organization.subscriptionActive) return organization;
-
-    const members = await transaction
-      .select({ id: memberships.id, userId: memberships.userId })
-      .from(memberships)
-      .where(and(eq(memberships.orgId, orgId), eq(memberships.status, 'active')));
-    await revokeMembershipSessions(
-      transaction,
-      members.map(member => member.id),
-    );
-    await enqueueJob(transaction, disconnectUsersJob, {
-      userIds: members.flatMap(member => member.userId ?? []),
-    });
+    if (organization.subscriptionActive) await enqueueSiteMatching(transaction, orgId);
+    else await signOutMembers(transaction, orgId);
     return organization;
   });
 }

@@ -1,9 +1,10 @@
-import { ApiError, DRAFT_STATUSES } from '@frostcall/contract';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { ApiError } from '@frostcall/contract';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
+import { emitDraftEvents } from '../alerts/draft-events';
+import { expireDrafts, lockDrafts } from '../alerts/expire-drafts';
 import { alerts } from '../alerts/schema';
-import { recordAuditEvents } from '../audit/record-audit-events';
 import type { Caller } from '../auth/caller';
 import { helpRequests } from '../check-ins/schema';
 import { lockLeadScope } from '../memberships/lead-scope';
@@ -40,28 +41,9 @@ export async function archiveSite(
 
     await transaction.update(sites).set({ archivedAt: now }).where(eq(sites.id, id));
     await transaction.delete(weatherRules).where(eq(weatherRules.siteId, id));
-    // Every writer of several drafts locks them in id order, which prevents a deadlock.
-    const draftIds = transaction
-      .select({ id: alerts.id })
-      .from(alerts)
-      .where(and(eq(alerts.siteId, id), inArray(alerts.status, DRAFT_STATUSES)))
-      .orderBy(alerts.id)
-      .for('update');
-    const drafts = await transaction
-      .update(alerts)
-      .set({ status: 'expired', version: sql`${alerts.version} + 1` })
-      .where(inArray(alerts.id, draftIds))
-      .returning({ draftId: alerts.id, siteId: alerts.siteId });
-    await recordAuditEvents(
-      transaction,
-      drafts.map(({ draftId }) => ({
-        alertId: draftId,
-        type: 'expired',
-        actorUserId: caller.userId,
-        createdAt: now,
-      })),
-    );
+    const drafts = await lockDrafts(transaction, eq(alerts.siteId, id));
+    await expireDrafts(transaction, drafts, now, caller.userId);
     return drafts;
   });
-  for (const draft of expiredDrafts) realtime.emitToSiteLeads(draft.siteId, 'draft:updated', draft);
+  emitDraftEvents(realtime, 'draft:updated', expiredDrafts);
 }

@@ -17,12 +17,15 @@ export async function getSite(executor: Executor, caller: Actor, id: string): Pr
   return getRowOrNotFound(rows, 'Site');
 }
 
-/** Locks a site until the transaction ends, after any transaction that is inserting a draft for it. */
+/**
+ * Locks a site until the transaction ends, so that archiving and a new message exclude each other.
+ * `for update` would also block an approval's foreign key check, and deadlock with that approval.
+ */
 export async function lockSite(transaction: Executor, caller: Actor, id: string): Promise<SiteRow> {
   const rows = await transaction
     .select()
     .from(sites)
     .where(and(eq(sites.id, id), isCallerSite(caller)))
-    .for('update');
+    .for('no key update');
   return getRowOrNotFound(rows, 'Site');
 }

@@ -1,11 +1,12 @@
 import type { FeedStatus, WeatherSource, WeatherStatus } from '@frostcall/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Executor } from '../../infrastructure/db/database';
 import { getOnlyRow } from '../../infrastructure/db/rows';
-import { isInScope, type Caller } from '../auth/caller';
+import { type Caller } from '../auth/caller';
 import { organizations } from '../organizations/schema';
 import { sites } from '../sites/schema';
+import { isCallerSite } from '../sites/select-site';
 import { isCurrentPointQuery } from './query-site';
 import { feedStates, pointQueries } from './schema';
 
@@ -41,13 +42,7 @@ export async function getWeatherStatus(context: Context, caller: Caller): Promis
     .select({ name: sites.name })
     .from(sites)
     .innerJoin(pointQueries, isCurrentPointQuery)
-    .where(
-      and(
-        isInScope(caller, { orgId: sites.orgId, siteId: sites.id }),
-        isNull(sites.archivedAt),
-        eq(pointQueries.isOutsideCoverage, true),
-      ),
-    )
+    .where(and(isCallerSite(caller), eq(pointQueries.isOutsideCoverage, true)))
     .orderBy(sites.name);
   const now = clock.now();
   const sources = listPolledSources(context).filter(

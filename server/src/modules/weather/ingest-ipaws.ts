@@ -2,6 +2,7 @@ import { max } from 'date-fns/max';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import type { Executor } from '../../infrastructure/db/database';
 import { fetchText } from './fetch-text';
 import { parseCapAlert, type CapCancellation, type CapMessage } from './parsing/cap-alert';
@@ -10,7 +11,7 @@ import type { FeedMessage } from './parsing/feed-message';
 import { listPolygons, toAreaPolygon } from './parsing/geometry';
 import { parseEach } from './parsing/parse-each';
 import { sourceEvents } from './schema';
-import { enqueueMatching, insertSourceEvents, isAnyOf } from './source-events';
+import { enqueueMatching, insertSourceEvents } from './source-events';
 
 /** The feed keeps the messages of this many minutes. */
 const FEED_WINDOW_MINUTES = 30;

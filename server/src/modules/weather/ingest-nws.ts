@@ -1,11 +1,12 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import type { Executor } from '../../infrastructure/db/database';
 import { fetchActiveFeatures } from './nws-client';
 import { getFeatureId, parseNwsFeature } from './parsing/nws-feature';
 import { parseEach } from './parsing/parse-each';
 import { sourceEvents } from './schema';
-import { enqueueMatching, insertSourceEvents, isAnyOf } from './source-events';
+import { enqueueMatching, insertSourceEvents } from './source-events';
 
 /** Sets `isListed` from the national list, and returns the ids whose value changed. */
 async function updateListing(executor: Executor, listedIds: string[]): Promise<string[]> {

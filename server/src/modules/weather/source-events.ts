@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { and, eq, lt, notExists, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../infrastructure/db/conditions';
 import type { Executor } from '../../infrastructure/db/database';
 import { enqueueJob } from '../../infrastructure/jobs/job';
 import { alerts } from '../alerts/schema';
@@ -10,11 +11,6 @@ import { sourceEvents } from './schema';
 
 const INSERT_BATCH_SIZE = 1000;
 const RETENTION_DAYS = 7;
-
-/** Unlike `inArray`, passes `values` as one parameter, so their number is not limited. */
-export function isAnyOf(column: AnyColumn, values: string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
-}
 
 /** Gives each message the `hazardKey` of a stored or earlier message that it references. */
 async function linkHazards(executor: Executor, messages: FeedMessage[]): Promise<FeedMessage[]> {

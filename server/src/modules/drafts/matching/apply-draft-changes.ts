@@ -1,20 +1,16 @@
 import { sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { isAnyOf } from '../../../infrastructure/db/conditions';
 import type { Executor } from '../../../infrastructure/db/database';
-import type { Realtime } from '../../../infrastructure/realtime/realtime';
+import type { DraftReference } from '../../alerts/draft-events';
+import { expireDrafts } from '../../alerts/expire-drafts';
 import { alerts, type AlertRow } from '../../alerts/schema';
 import { recordAuditEvents, type NewAuditEvent } from '../../audit/record-audit-events';
 import { loadDeliveryTypes } from '../../channels/delivery-types';
-import { isAnyOf } from '../../weather/source-events';
 import type { DraftChange } from './plan-draft-changes';
 
 export type SiteDraftChange = DraftChange & { site: { id: string; orgId: string } };
 type ChangeOfType<Type> = Extract<SiteDraftChange, { type: Type }>;
-
-export interface DraftReference {
-  id: string;
-  siteId: string;
-}
 
 export interface AppliedChanges {
   createdDrafts: DraftReference[];
@@ -48,19 +44,6 @@ async function updateDrafts(
         drafts.map(draft => draft.id),
       ),
     );
-}
-
-/** The caller holds the row lock of each of `drafts`. */
-export async function expireDrafts(
-  transaction: Executor,
-  drafts: DraftReference[],
-  now: Date,
-): Promise<void> {
-  await updateDrafts(transaction, drafts, {
-    status: 'expired',
-    version: sql`${alerts.version} + 1`,
-  });
-  await recordChanges(transaction, drafts, 'expired', now);
 }
 
 function toRefreshedRow({ draft, values }: ChangeOfType<'refresh'>): AlertRow {
@@ -153,15 +136,4 @@ export async function applyDraftChanges(
     createdDrafts: await createDrafts(transaction, creations, now),
     updatedDrafts: [...new Set(draftChanges.map(change => change.draft))],
   };
-}
-
-/** Call after the transaction has committed. */
-export function emitDraftEvents(
-  realtime: Realtime,
-  eventName: 'draft:new' | 'draft:updated',
-  drafts: DraftReference[],
-): void {
-  for (const { id: draftId, siteId } of drafts) {
-    realtime.emitToSiteLeads(siteId, eventName, { draftId, siteId });
-  }
 }

@@ -2,9 +2,10 @@ import { DRAFT_STATUSES } from '@frostcall/contract';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, inArray, lte, ne, or } from 'drizzle-orm';
 import type { Context } from '../../../context';
+import { emitDraftEvents } from '../../alerts/draft-events';
+import { expireDrafts } from '../../alerts/expire-drafts';
 import { alerts } from '../../alerts/schema';
 import { sourceEvents } from '../../weather/schema';
-import { emitDraftEvents, expireDrafts } from './apply-draft-changes';
 
 const ALL_CLEAR_LIFETIME_HOURS = 24;
 const BATCH_SIZE = 2000;

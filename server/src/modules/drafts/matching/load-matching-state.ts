@@ -1,6 +1,7 @@
-import { DRAFT_STATUSES } from '@frostcall/contract';
 import { and, eq, gt, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../../infrastructure/db/conditions';
 import type { Executor } from '../../../infrastructure/db/database';
+import { lockDrafts } from '../../alerts/expire-drafts';
 import { alerts } from '../../alerts/schema';
 import { organizations } from '../../organizations/schema';
 import { lockSiteMatching } from '../../sites/matching-lock';
@@ -8,7 +9,6 @@ import { sites, weatherRules } from '../../sites/schema';
 import { addEnclosingZoneCodes } from '../../weather/parsing/same-codes';
 import { isCurrentPointQuery } from '../../weather/query-site';
 import { pointQueries, sourceEvents, type SourceEvent } from '../../weather/schema';
-import { isAnyOf } from '../../weather/source-events';
 import type { SiteArea } from './area-index';
 import type { HazardAlert } from './draft-values';
 import type { SiteRule } from './plan-draft-changes';
@@ -65,18 +65,7 @@ export function listMatchingSites(executor: Executor, siteIds: string[]): Promis
  */
 export async function lockSiteDrafts(transaction: Executor, siteIds: string[]): Promise<void> {
   await lockSiteMatching(transaction, siteIds);
-  await transaction
-    .select({ id: alerts.id })
-    .from(alerts)
-    .where(
-      and(
-        isAnyOf(alerts.siteId, siteIds),
-        inArray(alerts.status, DRAFT_STATUSES),
-        isNotNull(alerts.hazardKey),
-      ),
-    )
-    .orderBy(alerts.id)
-    .for('no key update');
+  await lockDrafts(transaction, and(isAnyOf(alerts.siteId, siteIds), isNotNull(alerts.hazardKey)));
 }
 
 /** The condition for a hazard that has not ended according to at least one of its messages. */

@@ -1,8 +1,9 @@
 import type { Context } from '../../../context';
+import { isAnyOf } from '../../../infrastructure/db/conditions';
 import type { Executor } from '../../../infrastructure/db/database';
+import { emitDraftEvents } from '../../alerts/draft-events';
 import { sourceEvents } from '../../weather/schema';
-import { isAnyOf } from '../../weather/source-events';
-import { applyDraftChanges, emitDraftEvents, type SiteDraftChange } from './apply-draft-changes';
+import { applyDraftChanges, type SiteDraftChange } from './apply-draft-changes';
 import { createAreaIndex } from './area-index';
 import {
   listCandidateEvents,

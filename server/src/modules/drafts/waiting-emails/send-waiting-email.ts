@@ -1,7 +1,8 @@
 import { getSeverityRank, idSchema, type Severity } from '@frostcall/contract';
-import { and, eq, notExists, sql } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../../context';
+import { isAnyOf } from '../../../infrastructure/db/conditions';
 import type { Job } from '../../../infrastructure/jobs/job';
 import type { EmailContent } from '../../../infrastructure/mail/render-email';
 import { alerts } from '../../alerts/schema';
@@ -101,7 +102,7 @@ export async function sendWaitingEmail(
     .innerJoin(memberships, eq(memberships.id, membershipId))
     .where(
       and(
-        sql`${alerts.id} = any(${sql.param(draftIds)}::uuid[])`,
+        isAnyOf(alerts.id, draftIds),
         eq(alerts.status, 'pending'),
         isOpenDraft(clock.now()),
         eq(organizations.subscriptionActive, true),

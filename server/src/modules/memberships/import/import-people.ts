@@ -1,6 +1,7 @@
 import type { ImportProgress, ImportResult } from '@frostcall/contract';
 import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../../context';
+import { isAnyOf } from '../../../infrastructure/db/conditions';
 import type { Executor } from '../../../infrastructure/db/database';
 import { getOnlyRow } from '../../../infrastructure/db/rows';
 import type { Caller } from '../../auth/caller';
@@ -24,9 +25,7 @@ async function loadPlan(
   const query = executor
     .select({ email, role, siteIds, status })
     .from(memberships)
-    .where(
-      and(eq(memberships.orgId, scope.orgId), sql`${email} = any(${sql.param(emails)}::text[])`),
-    );
+    .where(and(eq(memberships.orgId, scope.orgId), isAnyOf(email, emails)));
   return planImport(file, await (shouldLock ? query.for('no key update') : query), scope);
 }
 
@@ -98,7 +97,8 @@ export async function getImportProgress(
     .where(
       and(
         isMemberInScope(scope),
-        eq(memberships.invitedAt, importedAt),
+        // Unlike `eq`, the driver's own serialization covers years outside 1 to 9999.
+        sql`${memberships.invitedAt} = ${importedAt}`,
         eq(memberships.status, 'invited'),
         isNull(invites.emailedAt),
       ),
