@@ -9,17 +9,16 @@ import { issueInvites } from '../../auth/invites';
 import { invites } from '../../auth/schema';
 import { isMemberInScope, loadLeadScope, lockLeadScope, type LeadScope } from '../lead-scope';
 import { memberships } from '../schema';
-import { parsePeopleTable, readTableRows } from './parse-people-file';
+import { parseInChildProcess } from './parse-in-child-process';
+import type { ParsedPeopleFile } from './parse-people-file';
 import { planImport, type ImportPlan, type MembershipWrite } from './plan-import';
-import type { TableRow } from './table';
 
 async function loadPlan(
   executor: Executor,
   scope: LeadScope,
-  tableRows: TableRow[],
+  file: ParsedPeopleFile,
   { shouldLock = false } = {},
 ): Promise<ImportPlan> {
-  const file = parsePeopleTable(tableRows, scope);
   const emails = file.entries.map(entry => entry.email);
   const { email, role, siteIds, status } = memberships;
   const query = executor
@@ -65,16 +64,17 @@ export async function importPeople(
   bytes: Uint8Array,
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportResult> {
-  const tableRows = await readTableRows(bytes);
+  const initialScope = await loadLeadScope(db, caller);
+  const file = await parseInChildProcess({ bytes, scope: initialScope });
   if (dryRun) {
-    const { rows } = await loadPlan(db, await loadLeadScope(db, caller), tableRows);
+    const { rows } = await loadPlan(db, initialScope, file);
     return { rows, importedAt: null };
   }
 
   const now = clock.now();
   const { rows, changedUserIds } = await db.transaction(async transaction => {
     const scope = await lockLeadScope(transaction, caller);
-    const plan = await loadPlan(transaction, scope, tableRows, { shouldLock: true });
+    const plan = await loadPlan(transaction, scope, file, { shouldLock: true });
     return {
       rows: plan.rows,
       changedUserIds: await applyPlan(transaction, caller.orgId, plan, now),

@@ -5,7 +5,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { parsePeopleTable, readTableRows } from './parse-people-file';
+import { parsePeopleFile } from './parse-people-file';
 import { MAX_EXPANDED_BYTES } from './workbook-limits';
 
 const SITE_NAMES = {
@@ -17,9 +17,9 @@ const SITE_NAMES = {
 const siteNames = new Map(Object.entries(SITE_NAMES));
 const scope = { siteNames, heldSiteIds: new Set(siteNames.keys()) };
 
-async function parseFile(file: string | Uint8Array) {
+function parseFile(file: string | Uint8Array) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file;
-  return parsePeopleTable(await readTableRows(bytes), scope);
+  return parsePeopleFile(bytes, scope);
 }
 
 function buildWorkbook(...sheets: (string | number | null)[][][]) {

@@ -10,6 +10,7 @@ import { isHeaderRow, parseHeader, type Header } from './header';
 import { createSiteMatcher, type SiteMatch, type SiteScope } from './match-sites';
 import { readCsvRows } from './read-csv';
 import { isZipFile, readXlsxRows } from './read-xlsx';
+import { buildSkippedRow } from './skipped-row';
 import { createRowLimitError, hasContent, type TableRow } from './table';
 
 /** One person, merged from every line with their address. */
@@ -35,26 +36,6 @@ const ROLES_BY_NAME = new Map<string, Role | null>([
   ['lead', 'lead'],
   ['safetylead', 'lead'],
 ]);
-
-/** Cell text is repeated in the result, so its length is bounded. */
-function truncateText(text: string): string {
-  return text.trim().slice(0, LIMITS.emailLength);
-}
-
-export function buildSkippedRow(
-  { lineNumber, email }: Pick<PersonEntry, 'lineNumber' | 'email'>,
-  importStatus: ImportProblem,
-  invalidValue?: string,
-): ImportRow {
-  return {
-    lineNumber,
-    email: truncateText(email),
-    role: null,
-    siteIds: [],
-    importStatus,
-    invalidValue: invalidValue && truncateText(invalidValue),
-  };
-}
 
 /** Removes what mail programs and spreadsheets put around an address: `Ana <…>`, `mailto:`, quotes, a comma. */
 function extractAddress(cell: string): string {
@@ -120,12 +101,12 @@ function mergeEntries(lineEntries: PersonEntry[]): ParsedPeopleFile {
   };
 }
 
-export async function readTableRows(bytes: Uint8Array): Promise<TableRow[]> {
+export async function parsePeopleFile(
+  bytes: Uint8Array,
+  scope: SiteScope,
+): Promise<ParsedPeopleFile> {
   const file = Buffer.from(bytes);
-  return isZipFile(file) ? readXlsxRows(file) : readCsvRows(file);
-}
-
-export function parsePeopleTable(rows: TableRow[], scope: SiteScope): ParsedPeopleFile {
+  const rows = isZipFile(file) ? await readXlsxRows(file) : readCsvRows(file);
   if (rows.length === 0) throw new ApiError('import_no_people', 'The file is empty');
   const header = parseHeader(rows);
   // Paged reports repeat their header.

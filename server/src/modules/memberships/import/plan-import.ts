@@ -1,7 +1,8 @@
 import type { ImportRow, Role } from '@frostcall/contract';
 import { holdsAllSites, type LeadScope } from '../lead-scope';
 import type { MembershipRow } from '../schema';
-import { buildSkippedRow, type ParsedPeopleFile, type PersonEntry } from './parse-people-file';
+import type { ParsedPeopleFile, PersonEntry } from './parse-people-file';
+import { buildSkippedRow } from './skipped-row';
 
 export type ExistingMember = Pick<MembershipRow, 'email' | 'role' | 'siteIds' | 'status'>;
 
@@ -29,6 +30,10 @@ export function planImport(
   const updates: MembershipWrite[] = [];
 
   function planEntry(entry: PersonEntry): ImportRow {
+    // The caller can lose a site while the file is being parsed.
+    const lostSiteId = entry.siteIds.find(id => !scope.heldSiteIds.has(id));
+    if (lostSiteId) return buildSkippedRow(entry, 'unknown_site', scope.siteNames.get(lostSiteId));
+
     const { email } = entry;
     const member = membersByEmail.get(email);
     const role = entry.role === 'lead' ? 'lead' : (member?.role ?? 'employee');
