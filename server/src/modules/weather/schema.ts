@@ -41,6 +41,8 @@ export const sourceEvents = pgTable(
     startsAt: createTimestampColumn().notNull(),
     /** `ends`, or `expires` when the source gives none. */
     endsAt: createTimestampColumn().notNull(),
+    /** False when `endsAt` is only the message's lifetime, which every reissue moves. */
+    hasStatedEnd: boolean().notNull().default(true),
     /**
      * True while the NWS national list holds the message. False once that list has dropped it or an
      * IPAWS message has superseded it. Otherwise null.

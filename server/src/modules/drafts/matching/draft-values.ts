@@ -49,6 +49,7 @@ export function buildWarningValues(
   { hazardKey, current: { sourceEvent, reason } }: SiteHazard,
   history: HazardAlert[],
   replacedHazardEvent: string | undefined,
+  now: Date,
 ): DraftValues {
   const decidedAlerts = listDecidedAlerts(history, sourceEvent).filter(
     entry => entry.alert.kind !== 'all_clear' || isSent(entry),
@@ -69,7 +70,7 @@ export function buildWarningValues(
     kind: baseline ? 'update' : 'initial',
     severity: sourceEvent.severity,
     matchReason: reason,
-    updateReasons: baseline ? listUpdateReasons(baseline, sourceEvent, earlierEvents) : [],
+    updateReasons: baseline ? listUpdateReasons(baseline, sourceEvent, now, earlierEvents) : [],
     replacedEvent: priorEvent && priorEvent !== sourceEvent.event ? priorEvent : null,
     previousAlertId: lastSent?.alert.id ?? null,
   };

@@ -13,6 +13,7 @@ import {
   lockSiteDrafts,
 } from './load-matching-state';
 import { planDraftChanges } from './plan-draft-changes';
+import { scheduleRematching } from './schedule-rematching';
 
 /** Keeps each transaction, and so a lead's wait for a locked draft, short. */
 const SITE_BATCH_SIZE = 200;
@@ -23,8 +24,10 @@ async function planSiteChanges(
   now: Date,
 ): Promise<SiteDraftChange[]> {
   const sites = await listMatchingSites(transaction, siteIds);
-  const findMatches = createAreaIndex(await listCandidateEvents(transaction, sites, now));
+  const candidateEvents = await listCandidateEvents(transaction, sites, now);
+  const findMatches = createAreaIndex(candidateEvents);
   const alertsBySiteId = await loadHazardAlerts(transaction, siteIds, now);
+  await scheduleRematching(transaction, [...alertsBySiteId.values()].flat(), candidateEvents, now);
 
   return sites.flatMap(site => {
     const matches = findMatches(site).filter(

@@ -102,7 +102,12 @@ function planHazard({ rule, hazards, alerts, now }: SiteState, hazard: SiteHazar
     return openDraft ? planListing(openDraft.alert, hazard.isListed) : [];
   }
 
-  const values = buildWarningValues(hazard, history, replacedHazards[0]?.current.sourceEvent.event);
+  const values = buildWarningValues(
+    hazard,
+    history,
+    replacedHazards[0]?.current.sourceEvent.event,
+    now,
+  );
   if (openDraft && openDraft.alert.kind !== 'all_clear') {
     return [...planRefresh(openDraft, values), ...planListing(openDraft.alert, hazard.isListed)];
   }

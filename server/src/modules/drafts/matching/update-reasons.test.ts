@@ -33,17 +33,19 @@ test.each<[string, NwsFeatureValues, UpdateReason[]]>([
 ])('%s gives its reasons', (_name, values, expectedReasons) => {
   const next = buildSourceEvent({ ...BASELINE, sent: getTime(6), ...values });
 
-  expect(listUpdateReasons(buildSourceEvent(BASELINE), next)).toEqual(expectedReasons);
+  expect(listUpdateReasons(buildSourceEvent(BASELINE), next, next.issuedAt)).toEqual(
+    expectedReasons,
+  );
 });
 
 test('an earlier onset is not material once the weather has begun', () => {
   const next = buildSourceEvent({ ...BASELINE, sent: getTime(14), onset: getTime(10) });
 
-  expect(listUpdateReasons(buildSourceEvent(BASELINE), next)).toEqual([]);
+  expect(listUpdateReasons(buildSourceEvent(BASELINE), next, next.issuedAt)).toEqual([]);
 });
 
 test('ice that an earlier alert mentioned is not a first mention', () => {
   const withIce = buildSourceEvent({ ...BASELINE, description: ICE_DESCRIPTION });
 
-  expect(listUpdateReasons(buildSourceEvent(BASELINE), withIce, [withIce])).toEqual([]);
+  expect(listUpdateReasons(buildSourceEvent(BASELINE), withIce, getTime(6), [withIce])).toEqual([]);
 });

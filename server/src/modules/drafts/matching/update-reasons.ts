@@ -26,6 +26,7 @@ function mentionsIce({ description }: SourceEvent): boolean {
 export function listUpdateReasons(
   baseline: SourceEvent,
   next: SourceEvent,
+  now: Date,
   earlierEvents: SourceEvent[] = [],
 ): UpdateReason[] {
   const isOtherEvent = getCurrentEventName(next.event) !== getCurrentEventName(baseline.event);
@@ -38,7 +39,10 @@ export function listUpdateReasons(
     upgraded: isOtherEvent && isStronger,
     other_event: isOtherEvent && !isStronger,
     higher_severity: isHigherSeverity,
-    later_end: differenceInMinutes(next.endsAt, baseline.endsAt) > 0,
+    // Every reissue moves an unstated end, so that matters only once `baseline` shows as ended.
+    later_end:
+      differenceInMinutes(next.endsAt, baseline.endsAt) > 0 &&
+      (next.hasStatedEnd || baseline.endsAt <= now),
     // Once the weather has begun, each reissue gives its own time as the onset.
     earlier_onset:
       baseline.startsAt > next.issuedAt &&

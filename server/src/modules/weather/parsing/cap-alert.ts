@@ -118,5 +118,6 @@ export function parseCapAlert(element: unknown): CapMessage | null {
     expires,
     startsAt: info.onset ?? effective,
     endsAt: expires,
+    hasStatedEnd: Boolean(info.expires),
   };
 }

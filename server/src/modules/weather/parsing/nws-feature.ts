@@ -86,5 +86,6 @@ export function parseNwsFeature(feature: unknown, receivedAt: Date): FeedMessage
     expires: properties.expires ?? endsAt,
     startsAt: properties.onset ?? effective,
     endsAt,
+    hasStatedEnd: Boolean(properties.ends),
   };
 }
