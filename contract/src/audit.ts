@@ -41,6 +41,8 @@ export const auditDetailsSchema = z.object({
   deviceTime: timestampSchema.optional(),
   channelType: deliveryTypeSchema.optional(),
   recipientCount: z.int().optional(),
+  /** Set on a `help_resolved` event that neither a lead nor the member's `safe` caused. */
+  resolution: z.literal('account_deleted').optional(),
 });
 
 export const auditEventSchema = z.object({

@@ -5,8 +5,10 @@ import { getServerVariables } from '@frostcall/dev/environment';
 import { insertSite, TEST_PASSWORD } from '@frostcall/dev/seed/factories';
 import { waitForEmailedLink } from '@frostcall/dev/testing/emailed-link';
 import { waitUntil } from '@frostcall/dev/testing/wait-until';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { setUpServer } from '../test/setup-server';
+import { users } from './modules/account/schema';
 
 const cliPath = fileURLToPath(new URL('cli.ts', import.meta.url));
 const server = await setUpServer({ variables: { LOG_LEVEL: 'silent' } });
@@ -150,6 +152,24 @@ test("invite-lead refuses another organization's site", async () => {
   expect(result).toMatchObject({
     exitCode: 1,
     stderr: `error: Site ${site.id} not found in organization ${organization.id}\n`,
+  });
+});
+
+test("delete-account deletes a deactivated member's account", async () => {
+  const { lead, employee } = await server.createOrganization();
+  const params = { id: employee.membershipId };
+  await lead.updatePerson({ params, body: { status: 'deactivated' } });
+
+  await runCli(['delete-account', '--email', employee.email]);
+
+  expect(await server.context.db.$count(users, eq(users.id, employee.userId))).toBe(0);
+  await expect(lead.getPerson({ params })).rejects.toMatchObject({ status: 404 });
+});
+
+test('delete-account refuses an unknown address', async () => {
+  expect(await runCli(['delete-account', '--email', 'nobody@erie.example'])).toMatchObject({
+    exitCode: 1,
+    stderr: 'error: email has no account and no invite\n',
   });
 });
 

@@ -1,6 +1,7 @@
 import { emailSchema, idSchema, nameSchema } from '@frostcall/contract';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
+import { runDeleteAccount } from './account-commands';
 import { runListIssueReports } from './issue-report-commands';
 import {
   runCreateOrganization,
@@ -84,6 +85,16 @@ export function createProgram(): Command {
     )
     .action(({ org, email, site }: { org: string; email: string; site?: string[] }) =>
       runCommand(context => runInviteLead(context, { orgId: org, email, siteIds: site })),
+    );
+
+  program
+    .command('delete-account')
+    .description(
+      "permanently delete a person's account, invites and personal data, even if they cannot sign in",
+    )
+    .requiredOption('--email <email>', "the person's address", parseEmail)
+    .action(({ email }: { email: string }) =>
+      runCommand(context => runDeleteAccount(context, email)),
     );
 
   program

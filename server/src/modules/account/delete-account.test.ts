@@ -152,6 +152,45 @@ test("the site's leads are told when an open help request disappears", async () 
   expect(await recording.waitForEvent('help:updated')).toEqual({ alertId: alert.id });
 });
 
+test('the leads get a push and an email about the unresolved request, with no personal data', async () => {
+  const { organization, lead, site } = await server.createOrganization();
+  const member = await server.createMember(organization.id, {
+    displayName: 'Ingrid Solheim',
+    siteIds: [site.id],
+  });
+  const alert = await insertSentAlert(server.context, site);
+  await requestHelp(member, alert.id, 'Stuck at the north gate');
+  await server.waitForIdleJobs();
+
+  await deleteAccount(member);
+  await server.waitForIdleJobs();
+
+  const title = 'Someone who asked for help deleted their account';
+  const [push, email] = [server.pushes.at(-1), server.smtp.emails.at(-1)];
+  expect(push).toMatchObject({ userIds: [lead.userId], payload: { alertId: alert.id, title } });
+  expect(email).toMatchObject({ subject: `${title} (${site.name})` });
+  expect(JSON.stringify([push, email])).not.toMatch(/Ingrid|north gate/);
+});
+
+test('the log and its export say that the deletion ended the help request', async () => {
+  const { lead, employee, site } = await server.createOrganization();
+  const alert = await insertSentAlert(server.context, site);
+  await requestHelp(employee, alert.id);
+
+  await deleteAccount(employee);
+
+  const { items } = await lead.listAuditEvents({ params: alert, query: { category: 'help' } });
+  expect(items).toMatchObject([
+    { type: 'help_requested' },
+    {
+      type: 'help_resolved',
+      subject: { displayName: null },
+      details: { resolution: 'account_deleted' },
+    },
+  ]);
+  expect(await lead.exportAlertRecord({ params: alert })).toContain('closed: account deleted');
+});
+
 test("another site's lead who was handling the help request is told too", async () => {
   const { organization, lead, site } = await server.createOrganization();
   const otherLead = await server.createMember(organization.id, { role: 'lead', siteIds: [] });

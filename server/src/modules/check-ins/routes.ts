@@ -3,8 +3,15 @@ import type { Context } from '../../context';
 import { createJobHandler } from '../../infrastructure/jobs/job';
 import type { ServerModule } from '../module';
 import { getDashboard } from './dashboard';
+import { notifyHelpClosure, sendHelpClosureEmail } from './help/close-help-requests';
 import { handleHelpRequest } from './help/handle-help-request';
-import { notifyHelpRequestJob, notifyHelpUpdateJob, sendHelpEmailJob } from './help/jobs';
+import {
+  notifyHelpClosureJob,
+  notifyHelpRequestJob,
+  notifyHelpUpdateJob,
+  sendHelpClosureEmailJob,
+  sendHelpEmailJob,
+} from './help/jobs';
 import { notifyHelpRequest, notifyHelpUpdate, sendHelpEmail } from './help/notify';
 import { listHelpRequests } from './help/select-help-requests';
 import { getCheckIn, recordCheckIn } from './record-check-in';
@@ -36,6 +43,8 @@ export function createCheckInModule(context: Context): ServerModule<typeof check
       createJobHandler(notifyHelpRequestJob, payload => notifyHelpRequest(context, payload)),
       createJobHandler(notifyHelpUpdateJob, payload => notifyHelpUpdate(context, payload)),
       createJobHandler(sendHelpEmailJob, payload => sendHelpEmail(context, payload)),
+      createJobHandler(notifyHelpClosureJob, payload => notifyHelpClosure(context, payload)),
+      createJobHandler(sendHelpClosureEmailJob, payload => sendHelpClosureEmail(context, payload)),
       createJobHandler(pushReminderJob, payload => pushReminder(context, payload)),
     ],
   };

@@ -25,6 +25,17 @@ const helpEmailSchema = z.object({
 });
 export type HelpEmail = z.infer<typeof helpEmailSchema>;
 
+/** Ids only: the help request and its member no longer exist when the job runs. */
+const helpClosureSchema = z.object({
+  helpRequestId: idSchema,
+  alertId: idSchema,
+  userId: idSchema,
+});
+export type HelpClosure = z.infer<typeof helpClosureSchema>;
+
+const helpClosureEmailSchema = helpClosureSchema.extend({ leadUserId: idSchema });
+export type HelpClosureEmail = z.infer<typeof helpClosureEmailSchema>;
+
 /** Ahead of every other job in the same worker pool. */
 const HELP_PRIORITY = -50;
 
@@ -49,4 +60,16 @@ export const sendHelpEmailJob: Job<HelpEmail> = {
   workerPool: 'channel',
   priority: HELP_PRIORITY,
   maxAttempts: 9,
+};
+
+export const notifyHelpClosureJob: Job<HelpClosure> = {
+  ...notifyHelpUpdateJob,
+  name: 'notify-help-closure',
+  payloadSchema: helpClosureSchema,
+};
+
+export const sendHelpClosureEmailJob: Job<HelpClosureEmail> = {
+  ...sendHelpEmailJob,
+  name: 'send-help-closure-email',
+  payloadSchema: helpClosureEmailSchema,
 };

@@ -1,8 +1,11 @@
+import type { SentAlert } from '@frostcall/contract';
 import type { EmailContent } from '../../../infrastructure/mail/render-email';
 import type { HelpEmail } from './jobs';
 import type { HelpRequestDetail } from './select-help-requests';
 
 export type HelpTopic = HelpEmail['topic'];
+
+const HELP_BADGE = { label: 'Help request', color: '#B91C1C', background: '#FEE2E2' };
 
 /** An outbox can deliver `need_help` and a later `safe` before the first notification is sent. */
 function describeTopic({ status, handledBy }: HelpRequestDetail, topic: HelpTopic): string {
@@ -42,7 +45,30 @@ export function buildHelpEmail(request: HelpRequestDetail, topic: HelpTopic): Em
   ];
   return {
     ...content,
-    badge: { label: 'Help request', color: '#B91C1C', background: '#FEE2E2' },
+    badge: HELP_BADGE,
     sections: sections.flatMap(({ label, text }) => (text ? { label, text } : [])),
+  };
+}
+
+const CLOSURE_TITLE = 'Someone who asked for help deleted their account';
+
+export function buildClosurePushText({ siteName }: SentAlert): { title: string; body: string } {
+  return { title: CLOSURE_TITLE, body: `${siteName} · They may still need help.` };
+}
+
+export function buildClosureEmail({ siteName, title }: SentAlert): EmailContent {
+  return {
+    subject: `${CLOSURE_TITLE} (${siteName})`,
+    badge: HELP_BADGE,
+    heading: CLOSURE_TITLE,
+    subheading: `${siteName} · ${title}`,
+    sections: [
+      {
+        text: "Their request wasn't resolved, so they may still need help. It no longer shows in Frostcall, because their name, phone number and note were deleted with their account.",
+      },
+      {
+        text: 'If you got an earlier email about this request, it says who they are. Reach them another way, and in an emergency call 911.',
+      },
+    ],
   };
 }

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../../context';
 import { enqueueJob, enqueueJobs } from '../../../infrastructure/jobs/job';
+import type { EmailContent } from '../../../infrastructure/mail/render-email';
 import { users } from '../../account/schema';
 import { helpRequests } from '../schema';
 import {
@@ -106,20 +107,26 @@ export async function notifyHelpUpdate(
   }
 }
 
-export async function sendHelpEmail(
+/** Sends nothing once the lead's account has been deleted. */
+export async function emailLead(
   { db, mailer }: Context,
-  { helpRequestId, leadUserId, topic, notificationId }: HelpEmail,
+  leadUserId: string,
+  notificationId: string,
+  content: EmailContent,
 ): Promise<void> {
-  const request = await findHelpRequest(db, helpRequestId);
-  if (!request || (topic === 'repeated' && request.status !== 'open')) return;
   const [lead] = await db
     .select({ email: users.email })
     .from(users)
     .where(eq(users.id, leadUserId));
   if (!lead) return;
-  await mailer.send({
-    to: lead.email,
-    messageKey: `${notificationId}.${leadUserId}`,
-    ...buildHelpEmail(request, topic),
-  });
+  await mailer.send({ ...content, to: lead.email, messageKey: `${notificationId}.${leadUserId}` });
+}
+
+export async function sendHelpEmail(
+  context: Context,
+  { helpRequestId, leadUserId, topic, notificationId }: HelpEmail,
+): Promise<void> {
+  const request = await findHelpRequest(context.db, helpRequestId);
+  if (!request || (topic === 'repeated' && request.status !== 'open')) return;
+  await emailLead(context, leadUserId, notificationId, buildHelpEmail(request, topic));
 }

@@ -57,11 +57,11 @@ function toMemberRow(member: RosterRow, helpRequest: HelpRequest | undefined): R
 }
 
 function toLogRow({ type, actor, subject, details, createdAt }: AuditEvent): RecordRow {
-  const { response, deviceTime, channelType, recipientCount } = details;
+  const { response, deviceTime, channelType, recipientCount, resolution } = details;
   return {
     section: 'Log',
     name: actor ? getUserName(actor) : 'Frostcall',
-    event: EVENT_LABELS[type],
+    event: resolution ? 'Help request closed: account deleted' : EVENT_LABELS[type],
     response: response && RESPONSE_LABELS[response],
     time: new Date(createdAt),
     deviceTime: deviceTime ? new Date(deviceTime) : undefined,
