@@ -264,6 +264,7 @@ CREATE TABLE "source_events" (
 	"expires" timestamp (3) with time zone NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
+	"has_stated_end" boolean DEFAULT true NOT NULL,
 	"is_listed" boolean
 );
 --> statement-breakpoint
