@@ -7,7 +7,7 @@ export const CHECK_IN_LINK_LIFETIME_DAYS = 7;
 const TOKEN_PURPOSE = 'check-in-link';
 
 /** A link lets one member read and answer one alert, and nothing else. */
-export interface CheckInLink {
+interface CheckInLink {
   alertId: string;
   membershipId: string;
 }

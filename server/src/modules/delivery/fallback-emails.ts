@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { enqueueJob, type Job } from '../../infrastructure/jobs/job';
 import { findSentAlert } from '../alerts/sent-alerts';
-import { listEmailRecipients } from './email-recipients';
+import { listEmailRecipientIds } from './email-recipients';
 import { enqueueMemberEmails } from './member-emails';
 
 const RECEIPT_TIMEOUT_MS = 60_000;
@@ -36,7 +36,7 @@ export async function planFallbackEmails(
   const alert = await findSentAlert(db, alertId);
   if (!alert) return;
   const connectedUserIds = new Set(await realtime.listConnectedUserIds(alert.siteId));
-  const userIds = (await listEmailRecipients(db, alert)).map(recipient => recipient.userId);
+  const userIds = await listEmailRecipientIds(db, alert);
   const awaitedUserIds = userIds.filter(userId => connectedUserIds.has(userId));
   const disconnectedUserIds = userIds.filter(userId => !connectedUserIds.has(userId));
   const delayMs = Date.parse(alert.sentAt) + RECEIPT_TIMEOUT_MS - clock.now().getTime();
@@ -55,6 +55,6 @@ export async function emailMembersWithoutReceipt(
 ): Promise<void> {
   const alert = await findSentAlert(db, alertId);
   if (!alert) return;
-  const recipients = await listEmailRecipients(db, alert, { userIds });
-  await enqueueMemberEmails(db, { alertId, userIds: recipients.map(({ userId }) => userId) });
+  const recipientIds = await listEmailRecipientIds(db, alert, { userIds });
+  await enqueueMemberEmails(db, { alertId, userIds: recipientIds });
 }

@@ -8,7 +8,7 @@ import { alerts, type AlertRow } from '../alerts/schema';
 import { findSentAlert } from '../alerts/sent-alerts';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import { channels } from '../channels/schema';
-import { listSiteMembers } from '../memberships/site-members';
+import { listPushRecipientIds } from '../memberships/site-members';
 import { attemptDeliveryJob } from './attempt-delivery';
 import { planFallbackEmailsJob } from './fallback-emails';
 import { deliveries } from './schema';
@@ -72,11 +72,8 @@ export async function sendAlert(context: Context, alertId: string): Promise<void
 
   realtime.emitToSiteMembers(alert.siteId, 'alert:sent', alert);
   if (!alert.channels.includes('push')) return;
-  const members = await listSiteMembers(db, alert.siteId);
-  await pushSender.send(
-    members.filter(member => member.notificationsEnabled).map(member => member.userId),
-    buildAlertPush(alert),
-  );
+
+  await pushSender.send(await listPushRecipientIds(db, alert.siteId), buildAlertPush(alert));
   // Enqueued last, so that its queries do not compete with the broadcast.
   await enqueueJob(db, planFallbackEmailsJob, { alertId }, { jobKey: `fallback:${alertId}` });
 }
