@@ -3,7 +3,7 @@ import { createTextSchema, idSchema, nameSchema, timestampSchema } from './field
 import { membershipSchema } from './memberships';
 import type { RouteTable } from './route';
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string(),
@@ -14,7 +14,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const organizationSchema = z.object({
+const organizationSchema = z.object({
   id: idSchema,
   name: z.string(),
   subscriptionActive: z.boolean(),
@@ -42,7 +42,7 @@ export const profileSchema = z.object({
     .transform(phone => phone || null),
 });
 
-export const accountUpdateSchema = profileSchema
+const accountUpdateSchema = profileSchema
   .extend({
     biometricEnabled: z.boolean(),
     notificationsEnabled: z.boolean(),

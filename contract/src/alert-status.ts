@@ -8,7 +8,7 @@ export const alertStatusSchema = z.enum([
   'discarded',
   'expired',
 ]);
-export type AlertStatus = z.infer<typeof alertStatusSchema>;
+type AlertStatus = z.infer<typeof alertStatusSchema>;
 
 /** An alert with one of these statuses is a draft. */
 export const DRAFT_STATUSES = ['pending', 'held'] as const satisfies AlertStatus[];

@@ -10,7 +10,6 @@ import { officialTextSchema, sourceSummarySchema } from './weather';
 
 /** `initial`, `update` and `all_clear` come from a source event; `manual` is a lead's own message. */
 export const alertKindSchema = z.enum(['initial', 'update', 'all_clear', 'manual']);
-export type AlertKind = z.infer<typeof alertKindSchema>;
 
 /** The fields that an alert has in every status. */
 export const alertSchema = z.object({
@@ -49,12 +48,12 @@ export const sentAlertSchema = alertSchema.extend({
 });
 export type SentAlert = z.infer<typeof sentAlertSchema>;
 
-export const sentAlertDetailSchema = sentAlertSchema.extend({
+const sentAlertDetailSchema = sentAlertSchema.extend({
   officialText: officialTextSchema.nullable(),
 });
 export type SentAlertDetail = z.infer<typeof sentAlertDetailSchema>;
 
-export type AlertPhase = 'upcoming' | 'active' | 'ended' | 'replaced';
+type AlertPhase = 'upcoming' | 'active' | 'ended' | 'replaced';
 
 /** A lead's own message has no end time, and counts as active for this duration. */
 export const MANUAL_ALERT_DURATION_MS = 24 * 60 * 60 * 1000;

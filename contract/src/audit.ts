@@ -45,7 +45,7 @@ export const auditDetailsSchema = z.object({
   resolution: z.literal('account_deleted').optional(),
 });
 
-export const auditEventSchema = z.object({
+const auditEventSchema = z.object({
   id: z.int(),
   type: auditEventTypeSchema,
   /** Null for the server's own actions. */
@@ -58,7 +58,7 @@ export const auditEventSchema = z.object({
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;
 
-export const auditQuerySchema = pageQuerySchema.extend({
+const auditQuerySchema = pageQuerySchema.extend({
   category: auditCategorySchema.optional(),
 });
 export type AuditQuery = z.infer<typeof auditQuerySchema>;

@@ -16,10 +16,10 @@ export const sessionTokensSchema = z.object({
 });
 export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 
-export const loginResultSchema = accountSchema.extend(sessionTokensSchema.shape);
+const loginResultSchema = accountSchema.extend(sessionTokensSchema.shape);
 export type LoginResult = z.infer<typeof loginResultSchema>;
 
-export const credentialsSchema = z.object({
+const credentialsSchema = z.object({
   email: emailSchema,
   password: z.string().min(1).max(LIMITS.passwordMaxLength),
 });
@@ -33,7 +33,7 @@ export const newPasswordSchema = z
   .min(LIMITS.passwordMinLength)
   .max(LIMITS.passwordMaxLength);
 
-export const inviteSchema = z.object({
+const inviteSchema = z.object({
   email: z.string(),
   role: roleSchema,
   organizationName: z.string(),

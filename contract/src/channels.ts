@@ -29,7 +29,7 @@ export const failureCauseSchema = z.enum([
 ]);
 export type FailureCause = z.infer<typeof failureCauseSchema>;
 
-export const channelSchema = z.object({
+const channelSchema = z.object({
   id: idSchema,
   siteId: idSchema,
   type: channelTypeSchema,
@@ -89,7 +89,7 @@ export function findTargetProblem(type: ChannelType, target: string): TargetProb
     : undefined;
 }
 
-export const channelInputSchema = z.object({
+const channelInputSchema = z.object({
   type: channelTypeSchema,
   /** An https URL, or email addresses as an array or separated by commas, semicolons or line breaks. */
   target: z.union([
@@ -100,7 +100,7 @@ export const channelInputSchema = z.object({
 export type ChannelInput = z.infer<typeof channelInputSchema>;
 
 /** A `target` that is absent, or equal to the masked one, keeps the stored target. */
-export const channelUpdateSchema = channelInputSchema.partial();
+const channelUpdateSchema = channelInputSchema.partial();
 export type ChannelUpdate = z.infer<typeof channelUpdateSchema>;
 
 export const channelErrorStatuses = { webhook_not_public: 400 } as const;

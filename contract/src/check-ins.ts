@@ -13,7 +13,7 @@ export * from './dashboard';
 export * from './help-requests';
 
 /** A help request as the member who opened it sees it. */
-export const ownHelpRequestSchema = z.object({
+const ownHelpRequestSchema = z.object({
   status: helpRequestStatusSchema,
   /** The lead who acknowledged or resolved it. */
   leadName: z.string().nullable(),

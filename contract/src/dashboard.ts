@@ -8,14 +8,14 @@ import type { RouteTable } from './route';
 
 export const REMINDER_INTERVAL_MINUTES = 10;
 
-export const responseFilterSchema = z.enum([...checkInResponseSchema.options, 'no_response']);
+const responseFilterSchema = z.enum([...checkInResponseSchema.options, 'no_response']);
 export type ResponseFilter = z.infer<typeof responseFilterSchema>;
 
-export const responseCountsSchema = z.record(responseFilterSchema, z.int());
+const responseCountsSchema = z.record(responseFilterSchema, z.int());
 export type ResponseCounts = z.infer<typeof responseCountsSchema>;
 
 /** An active member of the alert's site, or a former member who responded. */
-export const dashboardRowSchema = z.object({
+const dashboardRowSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
   /** Null when the member has no check-in. */
@@ -32,7 +32,7 @@ export const dashboardRowSchema = z.object({
 });
 export type DashboardRow = z.infer<typeof dashboardRowSchema>;
 
-export const dashboardQuerySchema = pageQuerySchema.extend({
+const dashboardQuerySchema = pageQuerySchema.extend({
   /** `need_help` also selects members who responded again while their help request is unresolved. */
   response: responseFilterSchema.optional(),
   /** Literal text that the name contains, in any letter case. */
@@ -40,7 +40,7 @@ export const dashboardQuerySchema = pageQuerySchema.extend({
 });
 export type DashboardQuery = z.infer<typeof dashboardQuerySchema>;
 
-export const dashboardSchema = createPageSchema(dashboardRowSchema).extend({
+const dashboardSchema = createPageSchema(dashboardRowSchema).extend({
   alertTitle: z.string(),
   siteName: z.string(),
   /** Covers the whole alert, whatever the filter and page. */
@@ -52,7 +52,7 @@ export const dashboardSchema = createPageSchema(dashboardRowSchema).extend({
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
-export const reminderResultSchema = z.object({
+const reminderResultSchema = z.object({
   remindedCount: z.int(),
   /** Members with no response who have turned notifications off, and so get no reminder. */
   mutedCount: z.int(),

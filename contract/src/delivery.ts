@@ -6,7 +6,7 @@ import type { RouteTable } from './route';
 
 export const deliveryStatusSchema = z.enum(['pending', 'delivered', 'failed']);
 
-export const deliverySchema = z.object({
+const deliverySchema = z.object({
   id: idSchema,
   alertId: idSchema,
   alertTitle: z.string(),

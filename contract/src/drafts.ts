@@ -19,7 +19,7 @@ export const MAX_ADDITIONAL_DRAFT_COUNT = 200;
 const versionSchema = z.int32().min(1);
 
 /** An alert as its leads see it. Routes that change a draft return it with its new status. */
-export const draftSchema = alertSchema.extend({
+const draftSchema = alertSchema.extend({
   version: versionSchema,
   /** The number of active members at the site. */
   memberCount: z.int(),
@@ -34,7 +34,7 @@ export const draftSchema = alertSchema.extend({
 export type Draft = z.infer<typeof draftSchema>;
 
 /** Another site's unedited pending draft from the same source event. */
-export const relatedDraftSchema = draftSchema
+const relatedDraftSchema = draftSchema
   .pick({
     id: true,
     version: true,
@@ -47,16 +47,16 @@ export const relatedDraftSchema = draftSchema
 export type RelatedDraft = z.infer<typeof relatedDraftSchema>;
 
 /** Active members who belong to the same sites. Each member is in exactly one group. */
-export const memberGroupSchema = z.object({ siteIds: z.array(idSchema), memberCount: z.int() });
+const memberGroupSchema = z.object({ siteIds: z.array(idSchema), memberCount: z.int() });
 export type MemberGroup = z.infer<typeof memberGroupSchema>;
 
-export const sourceSnapshotSchema = z.object({
+const sourceSnapshotSchema = z.object({
   sourceEvent: sourceSummarySchema,
   officialText: officialTextSchema,
 });
 export type SourceSnapshot = z.infer<typeof sourceSnapshotSchema>;
 
-export const draftDetailSchema = draftSchema.extend({
+const draftDetailSchema = draftSchema.extend({
   officialText: officialTextSchema.nullable(),
   /** The source event that a lead's edit was based on, once a newer one has replaced it. */
   editedSource: sourceSnapshotSchema.nullable(),
@@ -104,14 +104,14 @@ export const draftContentSchema = draftTextSchema.extend({
 });
 export type DraftContent = z.infer<typeof draftContentSchema>;
 
-export const draftEditSchema = draftContentSchema.extend({ version: versionSchema });
+const draftEditSchema = draftContentSchema.extend({ version: versionSchema });
 export type DraftEdit = z.infer<typeof draftEditSchema>;
 
 /**
  * Every draft of an approval gets the reviewed draft's text, and those of `channels` that its site
  * has. Without `channels`, each draft keeps its own.
  */
-export const draftApprovalSchema = draftContentSchema.partial().extend({
+const draftApprovalSchema = draftContentSchema.partial().extend({
   version: versionSchema,
   additionalDrafts: z
     .array(z.object({ id: idSchema, version: versionSchema }))

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { RouteTable } from './route';
 import { weatherSourceSchema } from './weather';
 
-export const healthSchema = z.object({
+const healthSchema = z.object({
   /** `degraded` when a weather feed is stale or due jobs are not being started. */
   status: z.enum(['ok', 'degraded']),
   /** An unreachable database is a 503 instead. */

@@ -6,7 +6,6 @@ import type { RouteTable } from './route';
 const MAX_APP_VERSION_LENGTH = 40;
 
 export const issueCategorySchema = z.enum(['delivery', 'login', 'map', 'other']);
-export type IssueCategory = z.infer<typeof issueCategorySchema>;
 
 /** The fields that the user fills in. */
 export const issueReportFormSchema = z.object({

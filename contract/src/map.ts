@@ -3,13 +3,13 @@ import { sentAlertSchema } from './alerts';
 import type { RouteTable } from './route';
 
 /** GeoJSON: each polygon is an outer ring followed by its holes, and a position is `[lon, lat]`. */
-export const areaGeometrySchema = z.object({
+const areaGeometrySchema = z.object({
   type: z.literal('MultiPolygon'),
   coordinates: z.array(z.array(z.array(z.tuple([z.number(), z.number()])))),
 });
 export type AreaGeometry = z.infer<typeof areaGeometrySchema>;
 
-export const mapAreaSchema = z.object({
+const mapAreaSchema = z.object({
   /** A zone code, or the id of a source event that has its own polygon. */
   id: z.string(),
   /** The area belongs to every alert whose `sourceEventId` is listed here. */
@@ -18,7 +18,7 @@ export const mapAreaSchema = z.object({
 });
 export type MapArea = z.infer<typeof mapAreaSchema>;
 
-export const mapAlertSchema = sentAlertSchema.omit({ body: true, checkIn: true });
+const mapAlertSchema = sentAlertSchema.omit({ body: true, checkIn: true });
 export type MapAlert = z.infer<typeof mapAlertSchema>;
 
 export const mapContentSchema = z.object({

@@ -22,10 +22,9 @@ export const membershipSchema = z.object({
   status: membershipStatusSchema,
   invitedAt: timestampSchema,
 });
-export type Membership = z.infer<typeof membershipSchema>;
 
 /** A membership as a lead sees it. `siteIds` omits archived sites. */
-export const personSchema = membershipSchema.extend({
+const personSchema = membershipSchema.extend({
   email: z.string(),
   /** Null until the invite is accepted. */
   displayName: z.string().nullable(),
@@ -34,7 +33,7 @@ export const personSchema = membershipSchema.extend({
 });
 export type Person = z.infer<typeof personSchema>;
 
-export const peopleFilterSchema = z.object({
+const peopleFilterSchema = z.object({
   /** Literal text that the name or the email address contains, in any letter case. */
   search: createTextSchema(LIMITS.emailLength).optional(),
   role: roleSchema.optional(),
@@ -42,7 +41,7 @@ export const peopleFilterSchema = z.object({
 });
 export type PeopleFilter = z.infer<typeof peopleFilterSchema>;
 
-export const peoplePageSchema = createPageSchema(personSchema).extend({
+const peoplePageSchema = createPageSchema(personSchema).extend({
   /** The number of people who match the filter, on all pages. */
   totalCount: z.int(),
 });
@@ -58,13 +57,13 @@ export const personInviteSchema = z.object({
 export type PersonInvite = z.infer<typeof personInviteSchema>;
 
 /** An omitted field keeps its value, and so does every site that the caller does not hold. */
-export const personChangeSchema = z
+const personChangeSchema = z
   .object({ role: roleSchema, siteIds: siteIdsSchema, status: membershipStatusSchema })
   .partial();
 export type PersonChange = z.infer<typeof personChangeSchema>;
 
 /** Counts over the caller's sites, for the Manage tab and the set-up checklist. */
-export const setupStatusSchema = z.object({
+const setupStatusSchema = z.object({
   siteCount: z.int(),
   /** Active and invited people, the caller included. */
   personCount: z.int(),

@@ -5,7 +5,7 @@ import { roleSchema } from './role';
 import type { RouteTable } from './route';
 
 /** Why a row is skipped. */
-export const importProblemSchema = z.enum([
+const importProblemSchema = z.enum([
   'malformed_quotes',
   'extra_cells',
   'missing_email',
@@ -19,11 +19,11 @@ export const importProblemSchema = z.enum([
 ]);
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 
-export const importOutcomeSchema = z.enum(['invited', 'updated', 'unchanged']);
+const importOutcomeSchema = z.enum(['invited', 'updated', 'unchanged']);
 export type ImportOutcome = z.infer<typeof importOutcomeSchema>;
 
 /** One person, or one line with a problem. A person on several lines has the first line's number. */
-export const importRowSchema = z.object({
+const importRowSchema = z.object({
   lineNumber: z.int(),
   email: z.string(),
   /** The role that the person has after the import. Null for a skipped row. */
@@ -36,14 +36,14 @@ export const importRowSchema = z.object({
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 
-export const importResultSchema = z.object({
+const importResultSchema = z.object({
   rows: z.array(importRowSchema),
   /** The `invitedAt` of every person whom the import invited. Null for a dry run. */
   importedAt: timestampSchema.nullable(),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
-export const importProgressSchema = z.object({
+const importProgressSchema = z.object({
   /** The import's open invites that the mail server has not accepted yet. */
   unsentInviteCount: z.int(),
 });
@@ -66,7 +66,8 @@ export const importRoutes = {
     path: '/people/import',
     access: 'lead',
     summary: 'Invite or update the people in a CSV or xlsx file. Nobody is removed or demoted',
-    query: z.object({ dryRun: z.stringbool().default(false) }),
+    // A bare `?dryRun` is an empty string.
+    query: z.object({ dryRun: z.stringbool({ truthy: ['true', '1', ''] }).default(false) }),
     maxFileBytes: LIMITS.importFileBytes,
     response: importResultSchema,
   },

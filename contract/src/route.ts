@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-export type RouteAccess = 'public' | 'member' | 'lead';
+type RouteAccess = 'public' | 'member' | 'lead';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';

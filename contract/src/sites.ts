@@ -8,7 +8,7 @@ export const MAX_ZONE_CODE_COUNT = 50;
 const MAX_EVENT_TYPE_COUNT = 200;
 const MAX_EVENT_NAME_LENGTH = 100;
 
-export const weatherRuleSchema = z.object({
+const weatherRuleSchema = z.object({
   id: idSchema,
   siteId: idSchema,
   eventTypes: z.array(z.string()),
@@ -46,11 +46,8 @@ export const siteSchema = z.object({
 export type Site = z.infer<typeof siteSchema>;
 
 /** A forecast zone (`NYZ010`) or a county (`NYC029`). */
-export const zoneCodeSchema = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^[A-Z]{2}[CZ]\d{3}$/);
+export const ZONE_CODE_PATTERN = /^[A-Z]{2}[CZ]\d{3}$/;
+export const zoneCodeSchema = z.string().trim().toUpperCase().regex(ZONE_CODE_PATTERN);
 
 export const siteInputSchema = z.object({
   name: nameSchema,

@@ -50,7 +50,7 @@ export const updateReasonSchema = z.enum([
 ]);
 export type UpdateReason = z.infer<typeof updateReasonSchema>;
 
-export const feedStatusSchema = z.object({
+const feedStatusSchema = z.object({
   source: weatherSourceSchema,
   /** The last poll that gave a usable result. Null until one has. */
   lastSuccessAt: timestampSchema.nullable(),
@@ -59,7 +59,7 @@ export const feedStatusSchema = z.object({
 });
 export type FeedStatus = z.infer<typeof feedStatusSchema>;
 
-export const weatherStatusSchema = z.object({
+const weatherStatusSchema = z.object({
   /** The server's time, so that a feed's age does not depend on the device's clock. */
   checkedAt: timestampSchema,
   feeds: z.array(feedStatusSchema),

@@ -10,7 +10,7 @@ import { sessions } from './schema';
 import { hasAccess, SESSION_TOKEN_LIFETIME_MINUTES } from './sessions';
 import { hashToken } from './tokens';
 
-export interface SessionAuthenticator {
+interface SessionAuthenticator {
   /** Loads the caller of a session token, or throws a 401. */
   authenticateToken: (sessionToken: string) => Promise<Caller>;
   /** Loads the caller of each session that is still valid, whatever the age of its token. */

@@ -13,7 +13,7 @@ export interface SiteAlert {
 }
 
 /** Help rank, lower-case name and user id. */
-export type RosterSortKey = [number, string, string];
+type RosterSortKey = [number, string, string];
 
 export interface RosterRow {
   userId: string;

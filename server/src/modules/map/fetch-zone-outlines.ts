@@ -1,4 +1,4 @@
-import { DRAFT_STATUSES } from '@frostcall/contract';
+import { ZONE_CODE_PATTERN, DRAFT_STATUSES } from '@frostcall/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, arrayOverlaps, desc, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Geometry } from 'geojson';
@@ -22,8 +22,6 @@ export const FIRST_RETRY_DELAY_MS = 60_000;
 const MAX_RETRY_DELAY_MS = 6 * 60 * 60 * 1000;
 /** The weather service redraws some zones about twice a year. */
 export const OUTLINE_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
-
-const ZONE_CODE_PATTERN = '^[A-Z]{2}[CZ][0-9]{3}$';
 
 const ringsSchema = z.array(z.array(z.array(z.number()).min(2)));
 const geometrySchema: z.ZodType<Geometry> = z.discriminatedUnion('type', [
@@ -68,7 +66,7 @@ function listDueZones({ db, clock }: Context): Promise<DueZone[]> {
     .leftJoin(zoneOutlines, eq(zoneOutlines.zoneCode, usedZones.code))
     .where(
       and(
-        sql`${usedZones.code} ~ ${ZONE_CODE_PATTERN}`,
+        sql`${usedZones.code} ~ ${ZONE_CODE_PATTERN.source}`,
         or(isNull(zoneOutlines.nextFetchAt), lte(zoneOutlines.nextFetchAt, now)),
       ),
     )

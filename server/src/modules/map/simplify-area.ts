@@ -2,6 +2,7 @@ import type { AreaGeometry } from '@frostcall/contract';
 import { bbox } from '@turf/bbox';
 import { simplify } from '@turf/simplify';
 import type { Geometry, Position } from 'geojson';
+import { closeRing } from '../weather/parsing/geometry';
 
 /** At about 20 bytes of JSON per point, a detailed area stays under 30 KB. */
 export const DETAILED_POINT_LIMIT = 1200;
@@ -45,7 +46,7 @@ function normalizeRing(positions: Position[]): Ring {
     Math.round(lon * COORDINATE_PRECISION) / COORDINATE_PRECISION,
     Math.round(lat * COORDINATE_PRECISION) / COORDINATE_PRECISION,
   ]);
-  return String(ring[0]) === String(ring.at(-1)) ? ring : ring.concat(ring.slice(0, 1));
+  return closeRing(ring);
 }
 
 /** The larger side of the polygon's bounding box, in degrees. */

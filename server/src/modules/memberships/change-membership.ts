@@ -21,6 +21,7 @@ import {
 } from './lead-scope';
 import { memberships, type MembershipRow } from './schema';
 import { getChangedPerson } from './select-people';
+import { isActiveLead } from './site-members';
 import { listSolelyLedSites } from './sole-lead';
 
 type MembershipValues = Pick<MembershipRow, 'role' | 'siteIds' | 'status'>;
@@ -61,7 +62,7 @@ function resolveSiteIds(
   return [...keptIds, ...addedIds];
 }
 
-function isActiveLead({ role, status }: MembershipValues): boolean {
+function canLead({ role, status }: MembershipValues): boolean {
   return role === 'lead' && status === 'active';
 }
 
@@ -70,22 +71,17 @@ async function assertLeadsRemain(
   member: MembershipRow,
   values: MembershipValues,
 ): Promise<void> {
-  const ledSiteIds = new Set(isActiveLead(values) ? values.siteIds : []);
+  const ledSiteIds = new Set(canLead(values) ? values.siteIds : []);
   const solelyLedSites = await listSolelyLedSites(transaction, member.id);
   const leadlessSite = solelyLedSites.find(site => !ledSiteIds.has(site.id));
   if (leadlessSite) {
     throw new ApiError('last_lead', `The member is the last lead of site ${leadlessSite.id}`);
   }
-  if (isActiveLead(values)) return;
+  if (canLead(values)) return;
 
   const otherLeadCount = await transaction.$count(
     memberships,
-    and(
-      eq(memberships.orgId, member.orgId),
-      ne(memberships.id, member.id),
-      eq(memberships.role, 'lead'),
-      eq(memberships.status, 'active'),
-    ),
+    and(eq(memberships.orgId, member.orgId), ne(memberships.id, member.id), isActiveLead),
   );
   if (otherLeadCount === 0) {
     throw new ApiError('last_lead', 'The member is the last lead of the organization');
@@ -111,7 +107,7 @@ export async function applyMembershipChange(
   if (values.role !== member.role || values.status !== member.status) {
     assertHoldsAllSites(scope, member.siteIds);
   } else if (values.siteIds.join() === member.siteIds.join()) return [];
-  if (isActiveLead(member)) await assertLeadsRemain(transaction, member, values);
+  if (canLead(member)) await assertLeadsRemain(transaction, member, values);
 
   try {
     await transaction.update(memberships).set(values).where(eq(memberships.id, member.id));

@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../infrastructure/db/database';
 import { sites } from '../sites/schema';
 import { memberships } from './schema';
+import { isActiveLead } from './site-members';
 
 const otherLeads = alias(memberships, 'other_leads');
 
@@ -30,8 +31,7 @@ export function listSolelyLedSites(
     .where(
       and(
         eq(memberships.id, membershipId),
-        eq(memberships.role, 'lead'),
-        eq(memberships.status, 'active'),
+        isActiveLead,
         isNull(sites.archivedAt),
         notExists(otherSiteLeads),
       ),

@@ -35,7 +35,7 @@ export function createOrganization(
   });
 }
 
-export interface OrganizationSummary extends OrganizationRow {
+interface OrganizationSummary extends OrganizationRow {
   activeMemberCount: number;
   siteCount: number;
   sitesWithoutLead: { id: string; name: string }[];

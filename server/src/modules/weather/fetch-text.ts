@@ -1,7 +1,7 @@
 const DEFAULT_TIMEOUT_MS = 15_000;
 const DEFAULT_MAX_BYTES = 32 * 1024 * 1024;
 
-export interface FetchOptions {
+interface FetchOptions {
   headers?: Record<string, string>;
   /** Covers the whole exchange, including the response body. */
   timeoutMs?: number;

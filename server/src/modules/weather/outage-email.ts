@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { enqueueJobs, type Job } from '../../infrastructure/jobs/job';
 import { memberships } from '../memberships/schema';
+import { isActiveLead } from '../memberships/site-members';
 import { organizations } from '../organizations/schema';
 import { feedStates } from './schema';
 
@@ -26,8 +27,6 @@ export const sendOutageEmailJob: Job<OutageEmailPayload> = {
   workerPool: 'background',
   maxAttempts: 8,
 };
-
-const isActiveLead = and(eq(memberships.role, 'lead'), eq(memberships.status, 'active'));
 
 /** Enqueues one email per affected lead, once per outage. */
 export async function notifyOutageIfDue(

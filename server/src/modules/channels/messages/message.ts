@@ -40,9 +40,13 @@ function getTimeText({ kind, sourceEvent, sentAt, siteTimeZone }: SentAlert): st
   return `From ${formatSiteTime(startsAt, siteTimeZone)}\nuntil ${formatSiteTime(endsAt, siteTimeZone)}`;
 }
 
+export function getSeverityLabel(severity: Severity): string {
+  return severity === 'Unknown' ? 'Unrated' : severity;
+}
+
 function getLabel({ kind, severity }: SentAlert): string {
   if (kind === 'all_clear') return 'All clear';
-  const severityLabel = severity === 'Unknown' ? 'Unrated' : severity;
+  const severityLabel = getSeverityLabel(severity);
   return kind === 'update' ? `${severityLabel} · Update` : severityLabel;
 }
 

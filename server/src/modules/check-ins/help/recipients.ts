@@ -5,7 +5,7 @@ import type { Realtime } from '../../../infrastructure/realtime/realtime';
 import { alerts } from '../../alerts/schema';
 import { isInScope, type Actor } from '../../auth/caller';
 import { memberships } from '../../memberships/schema';
-import { isActiveSiteMember } from '../../memberships/site-members';
+import { isActiveLead, isActiveSiteMember } from '../../memberships/site-members';
 import { helpRequests } from '../schema';
 
 /** Who asked for help, and where. */
@@ -26,12 +26,7 @@ export interface HelpChange extends HelpOrigin {
 }
 
 function isOtherActiveLead(orgId: string | AnyColumn, userId: string | AnyColumn): SQL | undefined {
-  return and(
-    eq(memberships.orgId, orgId),
-    eq(memberships.role, 'lead'),
-    eq(memberships.status, 'active'),
-    ne(memberships.userId, userId),
-  );
+  return and(eq(memberships.orgId, orgId), isActiveLead, ne(memberships.userId, userId));
 }
 
 /** The site's other leads or, when it has none, the organization's other leads. */

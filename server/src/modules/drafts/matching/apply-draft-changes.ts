@@ -12,7 +12,7 @@ import type { DraftChange } from './plan-draft-changes';
 export type SiteDraftChange = DraftChange & { site: { id: string; orgId: string } };
 type ChangeOfType<Type> = Extract<SiteDraftChange, { type: Type }>;
 
-export interface AppliedChanges {
+interface AppliedChanges {
   createdDrafts: DraftReference[];
   updatedDrafts: DraftReference[];
 }

@@ -1,4 +1,4 @@
-import { LIMITS, parseTextSections, type TextSection } from '@frostcall/contract';
+import { type DraftText, LIMITS, parseTextSections, type TextSection } from '@frostcall/contract';
 import type { SourceEvent } from '../../weather/schema';
 
 const SECTION_SEPARATOR = '\n\n';
@@ -18,11 +18,6 @@ const MAX_PRIORITY_SECTION_LENGTH = 600;
 const MIN_FRAGMENT_LENGTH = 40;
 /** A full stop, unless it ends a common abbreviation or an initial. */
 const SENTENCE_END = /(?<!\b(?:St|Mt|Ft|Dr|Rd|Hwy|[A-Za-z]))[.!?](?= )/g;
-
-export interface DraftText {
-  title: string;
-  body: string;
-}
 
 /** Returns the whole sentences of `text` that fit in `maxLength`, which may be none. */
 function keepSentences(text: string, maxLength: number): string {

@@ -13,7 +13,7 @@ import type { SiteArea } from './area-index';
 import type { HazardAlert } from './draft-values';
 import type { SiteRule } from './plan-draft-changes';
 
-export interface MatchingSite extends SiteArea {
+interface MatchingSite extends SiteArea {
   id: string;
   orgId: string;
   publicAlertsEnabled: boolean;

@@ -7,6 +7,7 @@ import type { Job } from '../../../infrastructure/jobs/job';
 import type { EmailContent } from '../../../infrastructure/mail/render-email';
 import { alerts } from '../../alerts/schema';
 import { auditEvents } from '../../audit/schema';
+import { getSeverityLabel } from '../../channels/messages/message';
 import { memberships } from '../../memberships/schema';
 import { isActiveSiteMember } from '../../memberships/site-members';
 import { organizations } from '../../organizations/schema';
@@ -66,10 +67,7 @@ function buildWaitingEmail(
     subheading: 'Nothing is sent to your people until a safety lead approves it.',
     sections: [
       { label: 'SITES', text: formatSiteNames(drafts) },
-      {
-        label: 'HIGHEST SEVERITY',
-        text: highestSeverity === 'Unknown' ? 'Unrated' : highestSeverity,
-      },
+      { label: 'HIGHEST SEVERITY', text: getSeverityLabel(highestSeverity) },
     ],
     action: { label: 'Review in Frostcall', url: `${publicUrl}${REVIEW_PAGE_PATH}` },
     footnote: isReminder

@@ -52,6 +52,15 @@ test('a dry run gives the same rows and changes nothing', async () => {
   expect(preview.rows).toEqual((await importLines(lead, lines)).rows);
 });
 
+test('dryRun with no value is a dry run', async () => {
+  const { lead } = await server.createOrganization();
+  const body = Buffer.from('email,sites\nana@bare.example,Buffalo Hub');
+
+  expect(await lead.importPeople({ body, query: { dryRun: '' } })).toMatchObject({
+    importedAt: null,
+  });
+});
+
 test('importing twice changes nothing and sends one email', async () => {
   const { lead } = await server.createOrganization();
   const lines = ['ana@twice.example,,Buffalo Hub'];

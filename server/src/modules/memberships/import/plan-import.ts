@@ -4,7 +4,7 @@ import type { MembershipRow } from '../schema';
 import type { ParsedPeopleFile, PersonEntry } from './parse-people-file';
 import { buildSkippedRow } from './skipped-row';
 
-export type ExistingMember = Pick<MembershipRow, 'email' | 'role' | 'siteIds' | 'status'>;
+type ExistingMember = Pick<MembershipRow, 'email' | 'role' | 'siteIds' | 'status'>;
 
 /** The role and all the sites that a membership has after the import. */
 export interface MembershipWrite {

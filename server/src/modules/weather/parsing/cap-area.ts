@@ -1,3 +1,4 @@
+import { ZONE_CODE_PATTERN } from '@frostcall/contract';
 import { circle } from '@turf/circle';
 import type { Position } from 'geojson';
 import { z } from 'zod';
@@ -57,7 +58,7 @@ export function parseCapAreas(
   ]);
   const zoneCodes = areas.flatMap(({ geocode }) => [
     ...getNamedValues(geocode, 'SAME').flatMap(sameCode => convertSameCode(sameCode) ?? []),
-    ...getNamedValues(geocode, 'UGC').filter(zoneCode => /^[A-Z]{2}[CZ]\d{3}$/.test(zoneCode)),
+    ...getNamedValues(geocode, 'UGC').filter(zoneCode => ZONE_CODE_PATTERN.test(zoneCode)),
   ]);
   return { areaPolygon: toAreaPolygon(polygons), zoneCodes: [...new Set(zoneCodes)] };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export type PolygonCoordinates = Position[][];
 
-function closeRing(ring: Position[]): Position[] {
+export function closeRing<Vertex extends Position>(ring: Vertex[]): Vertex[] {
   return String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ...ring.slice(0, 1)];
 }
 
