@@ -44,11 +44,6 @@ export async function createHttpServer({
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'Route not found');
   });
-  app.addContentTypeParser(
-    'application/octet-stream',
-    { parseAs: 'buffer' },
-    (_request, body, done) => done(null, body),
-  );
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(
       {
