@@ -171,6 +171,11 @@ captureStormScene('detail-unavailable', async page => {
   await navigateTo(page, 'AlertDetail', { alertId: crypto.randomUUID() });
   await waitForText(page, 'Alert not available');
 });
+captureStormScene('detail-loading', async (page, stub) => {
+  stub.stallRoute('getAlert');
+  await navigateTo(page, 'AlertDetail', { alertId: crypto.randomUUID() });
+  await page.getByRole('progressbar').waitFor();
+});
 captureScene('detail-long-text', {
   prepare: stub => void addAlert(stub, LONG_VALUES),
   show: page => openAlert(page, LONG_VALUES.title),
@@ -191,6 +196,13 @@ async function fillReport(page: Page) {
 }
 
 captureScene('report-form', { show: fillReport });
+captureScene('report-discard', {
+  async show(page) {
+    await fillReport(page);
+    await page.getByLabel(/back/i).click();
+    await waitForText(page, 'Discard your changes?');
+  },
+});
 captureScene('report-sent', {
   async show(page) {
     await fillReport(page);

@@ -10,6 +10,13 @@ const LONG_EMAIL = 'maximiliana.featherstonehaugh-okonkwo@great-lakes-cold-stora
 const clickButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();
 
+captureScene('auth-splash', {
+  isSignedIn: false,
+  prepare: async (_stub, page) =>
+    void (await page.addInitScript('Storage.prototype.getItem = () => new Promise(() => {})')),
+  show: page => page.getByText('Frostcall').waitFor(),
+});
+
 captureScene('auth-email', {
   isSignedIn: false,
   show: page => page.getByLabel('Work email').fill(EMAIL),
@@ -119,6 +126,17 @@ captureScene('auth-reset', {
   isSignedIn: false,
   path: '/reset-password/abc',
   show: page => page.getByLabel('New password').fill('a-new-password'),
+});
+
+captureScene('auth-reset-invalid', {
+  isSignedIn: false,
+  path: '/reset-password/abc',
+  prepare: stub => stub.failRoute('resetPassword', 'reset_link_invalid'),
+  async show(page) {
+    await page.getByLabel('New password').fill('a-new-password');
+    await clickButton(page, 'Save and sign in');
+    await page.getByText('This reset link no longer works').waitFor();
+  },
 });
 
 captureScene('auth-lock', {

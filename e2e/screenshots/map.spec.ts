@@ -136,6 +136,12 @@ captureTextScene('map-unavailable', "The map isn't available", (stub, page) => {
   return page.addInitScript('window.configureDevice = device => (device.maps.isAvailable = false)');
 });
 
+captureTextScene('crash', 'Something went wrong', (_stub, page) =>
+  page.addInitScript(
+    "window.configureDevice = device => (device.maps.MapView = () => { throw new Error('Render failed'); })",
+  ),
+);
+
 for (const [name, lon] of Object.entries({ valid: -78.8784, 'wrong-sign': 78.8784 })) {
   captureScene(`map-site-preview-${name}`, {
     role: 'lead',

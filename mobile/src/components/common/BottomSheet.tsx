@@ -1,18 +1,28 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Animated, KeyboardAvoidingView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsScreenObscured } from '../../hooks/useIsScreenObscured';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { createThemedStyles, useTheme } from '../../theme/theme-context';
 import { radius, spacing } from '../../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 import { Text } from './Text';
+import { useDragToClose } from './useDragToClose';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const ANIMATION_DURATION_MS = 220;
 
 export interface BottomSheetProps extends PropsWithChildren {
   isVisible: boolean;
-  /** Called for a tap on the backdrop, Android's Back button and the accessibility escape gesture. */
+  /** Called for a tap on the backdrop, a drag, Android's Back button and a change of screen. */
   onClose: () => void;
   /** Called after the closing animation. iOS can present another sheet only from then on. */
   onHidden?: () => void;
@@ -36,6 +46,15 @@ export function BottomSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const durationMs = useReduceMotion() ? 1 : ANIMATION_DURATION_MS;
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const { translateY, panHandlers } = useDragToClose(onClose);
+
+  // A notification or a link can open another screen, which the native modal would cover.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (isVisible) return navigation?.addListener('blur', onClose);
+  }, [isVisible, navigation, onClose]);
+
   // A native modal would be drawn above the lock screen.
   if (useIsScreenObscured()) return null;
 
@@ -58,17 +77,18 @@ export function BottomSheet({
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + spacing.base }]}
       >
-        <View
+        <Animated.View
           aria-modal
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.base) }]}
+          style={[
+            styles.sheet,
+            { paddingBottom: Math.max(bottomInset, spacing.base), transform: [{ translateY }] },
+          ]}
         >
-          <View style={styles.handle} />
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <View {...panHandlers} hitSlop={{ top: spacing.lg }}>
+            <View style={styles.handle} />
+          </View>
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <View style={styles.header}>
               <Text role="heading" variant="heading">
                 {title}
@@ -76,9 +96,9 @@ export function BottomSheet({
               {message ? <Text color="secondary">{message}</Text> : null}
             </View>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -99,7 +119,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: 5,
     margin: 10,
     borderRadius: 3,
-    backgroundColor: colors.border,
+    backgroundColor: colors.track,
   },
   content: {
     paddingHorizontal: 20,

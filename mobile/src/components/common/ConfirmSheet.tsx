@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface ConfirmSheetProps extends Omit<BottomSheetProps, 'footer'> {
   confirmLabel: string;
@@ -26,27 +29,38 @@ export function ConfirmSheet({
   ...props
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  // One row of buttons leaves room for a field above the keyboard.
+  const isSingleRow = useIsKeyboardVisible();
   return (
     <BottomSheet
       {...props}
       footer={
         <>
           {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-          <Button
-            label={confirmLabel}
-            tone={isDestructive ? 'danger' : 'primary'}
-            isLoading={isLoading}
-            disabled={isConfirmDisabled}
-            onPress={onConfirm}
-          />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="outlined"
-            tone="neutral"
-            onPress={props.onClose}
-          />
+          <View style={[styles.buttons, isSingleRow && styles.singleRow]}>
+            <Button
+              label={confirmLabel}
+              tone={isDestructive ? 'danger' : 'primary'}
+              isLoading={isLoading}
+              disabled={isConfirmDisabled}
+              onPress={onConfirm}
+              style={isSingleRow && styles.fill}
+            />
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="outlined"
+              tone="neutral"
+              onPress={props.onClose}
+            />
+          </View>
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+  singleRow: { flexDirection: 'row-reverse' },
+  fill: { flex: 1 },
+});

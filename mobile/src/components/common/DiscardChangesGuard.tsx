@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -22,9 +22,15 @@ export function DiscardChangesGuard({
     if (shouldClose) navigation.goBack();
   }, [shouldClose, navigation]);
 
+  // iOS can leave a modal on screen when the screen that presented it is removed first.
+  const confirmedAction = useRef<NavigationAction>(null);
   function discardChanges(): void {
+    confirmedAction.current ??= blockedAction;
     setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+  function dispatchConfirmedAction(): void {
+    if (confirmedAction.current) navigation.dispatch(confirmedAction.current);
+    confirmedAction.current = null;
   }
 
   return (
@@ -36,6 +42,7 @@ export function DiscardChangesGuard({
       cancelLabel={t('common.discardChanges.cancel')}
       isDestructive
       onConfirm={discardChanges}
+      onHidden={dispatchConfirmedAction}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../../theme/theme-context';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/theme-context';
+import type { ToneName } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -12,16 +13,24 @@ interface EmptyStateProps {
   message: string;
   /** Replaces the default illustration. */
   icon?: IconName;
+  /** The colour of `icon`. */
+  tone?: ToneName;
   action?: ButtonProps;
 }
 
-export function EmptyState({ title, message, icon, action }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone = 'primary',
+  action,
+}: EmptyStateProps): ReactElement {
+  const { tones } = useTheme();
   return (
     <View style={styles.container}>
       {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={44} color="primary" />
+        <View style={[styles.iconCircle, { backgroundColor: tones[tone].tint }]}>
+          <Icon name={icon} size={44} tone={tone} />
         </View>
       ) : (
         <WinterIllustration />
@@ -37,7 +46,7 @@ export function EmptyState({ title, message, icon, action }: EmptyStateProps): R
   );
 }
 
-const useStyles = createThemedStyles(({ tones }) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -51,9 +60,8 @@ const useStyles = createThemedStyles(({ tones }) => ({
     borderRadius: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: tones.primary.tint,
   },
   title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
   action: { marginTop: spacing.md, minWidth: 160 },
-}));
+});

@@ -1,20 +1,26 @@
 import { t } from 'i18next';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StatusBar } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../../theme/theme-context';
+import { createThemedStyles, useTheme } from '../../theme/theme-context';
 import { spacing } from '../../theme/tokens';
 import { EmergencyCall } from './EmergencyCall';
 import { EmptyState } from './EmptyState';
 
 function CrashScreen({ onReload }: { onReload: () => void }): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
   return (
-    <SafeAreaView style={useStyles().screen}>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        action={{ label: t('common.crash.action'), icon: 'refresh', onPress: onReload }}
-      />
+    <SafeAreaView style={styles.screen}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+          action={{ label: t('common.crash.action'), icon: 'refresh', onPress: onReload }}
+        />
+      </ScrollView>
       <EmergencyCall />
     </SafeAreaView>
   );
@@ -36,4 +42,5 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, padding: spacing.base, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
 }));

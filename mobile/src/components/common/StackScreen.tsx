@@ -1,11 +1,13 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/theme-context';
 import { spacing } from '../../theme/tokens';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Footer } from './Footer';
+import { FormScrollView } from './FormScrollView';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface StackScreenProps extends PropsWithChildren {
   /** Stays above the keyboard. */
@@ -23,6 +25,8 @@ export function StackScreen({
   const { isDark } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = footer || isKeyboardVisible ? 0 : bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -30,15 +34,15 @@ export function StackScreen({
       style={styles.fill}
     >
       <FocusedStatusBar isOnDarkBackground={isDark} />
-      <View style={[styles.fill, { marginBottom: footer ? 0 : bottom }]}>
-        {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-      </View>
+      {isScrollable ? (
+        <FormScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: spacing.base + bottomInset }]}
+        >
+          {children}
+        </FormScrollView>
+      ) : (
+        <View style={[styles.fill, { marginBottom: bottomInset }]}>{children}</View>
+      )}
       {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );

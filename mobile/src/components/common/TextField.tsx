@@ -53,6 +53,7 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.caption}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}

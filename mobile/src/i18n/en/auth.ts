@@ -25,7 +25,7 @@ export const authStrings = {
   },
   inviteLink: {
     title: 'Use your invite link',
-    message: 'Copy the link from your invite email and paste it here.',
+    message: 'Paste the link from your invite email.',
     label: 'Invite link',
     invalid: "This isn't a Frostcall invite link. Copy the whole link from your email.",
   },

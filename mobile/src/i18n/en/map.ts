@@ -40,7 +40,7 @@ export const mapStrings = {
     openAlert: 'Opens the alert',
     siteHasNoAlerts: 'No active alerts',
     noAlertsTitle: 'No active alerts',
-    noAlertsMessage: "Your safety team's storm alerts appear here.",
+    noAlertsMessage: 'Storm alerts for your sites show here.',
     loading: 'Loading alerts',
     loadFailed: "Couldn't load alerts",
   },

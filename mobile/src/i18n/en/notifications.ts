@@ -12,7 +12,7 @@ export const notificationsStrings = {
   },
   setting: {
     title: 'Notifications',
-    on: "On this phone, or by email when it can't be reached",
+    on: 'On this phone, with email as a backup',
     off: 'No notifications or emails. Alerts still appear in the app.',
     enable: 'Enable notifications',
     notAsked: "This phone hasn't allowed them yet",

@@ -49,6 +49,7 @@ export function ProfileEditScreen(): ReactElement | null {
         name="phone"
         label={t('account.profile.phone')}
         hint={t('account.profile.phoneHint')}
+        placeholder={t('account.profile.phonePlaceholder')}
         inputMode="tel"
         autoComplete="tel"
       />

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { HeroSheet } from '../../components/common/HeroScreen';
 import { IconButton } from '../../components/common/IconButton';
 import { SnowflakeWatermark } from '../../components/common/Logo';
 import { QueryPlaceholder } from '../../components/common/QueryStates';
+import { Text } from '../../components/common/Text';
 import { OutboxNotices } from '../../components/outbox/OutboxNotices';
 import { useDevice } from '../../device/device-context';
 import { useCachedAlert } from '../../hooks/useCachedQueries';
@@ -17,10 +18,13 @@ import { useAlertReceipts } from '../../notifications/useAlertReceipts';
 import { useAppSelector } from '../../store/hooks';
 import { selectRejectedItems } from '../../store/outbox-selectors';
 import { createThemedStyles, useTheme } from '../../theme/theme-context';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import { CheckInFooter } from './detail/CheckInFooter';
 import { DetailBody } from './detail/DetailBody';
 import { DetailHeading } from './detail/DetailHeading';
+
+/** From this scroll offset, the title's first line is behind the top bar. */
+const TITLE_HIDDEN_OFFSET = 56;
 
 /** The heading scrolls with the text, so a long title leaves room to read on a small phone. */
 export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetail'>): ReactElement {
@@ -33,6 +37,8 @@ export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetai
   const pullToRefresh = usePullToRefresh(query.refetch);
   const alert = query.isUnavailable ? undefined : query.data;
   useAlertReceipts(alert ? [alert] : []);
+
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   // News of a help request or a rejection appears above the text.
   const scrollView = useRef<ScrollView>(null);
@@ -67,11 +73,27 @@ export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetai
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
+        {(isTitleHidden || !alert) && (
+          <Text
+            variant="cardTitle"
+            color="onHeader"
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.topBarTitle}
+          >
+            {alert?.title ?? t('alerts.detail.title')}
+          </Text>
+        )}
       </View>
       <ScrollView
         ref={scrollView}
         contentContainerStyle={styles.scrollContent}
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIsTitleHidden(nativeEvent.contentOffset.y >= TITLE_HIDDEN_OFFSET)
+        }
         refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.onHeader} />}
       >
         <LinearGradient colors={[colors.headerStart, colors.headerEnd]} style={styles.gradient}>
@@ -105,7 +127,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: '50%',
     backgroundColor: colors.headerStart,
   },
-  topBar: { paddingHorizontal: spacing.xs },
+  topBar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  topBarTitle: { flex: 1, marginRight: sizes.touchTarget },
   scrollContent: { flexGrow: 1 },
   gradient: { overflow: 'hidden' },
   watermark: { position: 'absolute', top: 0, right: -32 },

@@ -1,38 +1,18 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StatusBar,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmergencyCall } from '../../components/common/EmergencyCall';
+import { FormScrollView } from '../../components/common/FormScrollView';
 import { Logo, SnowflakeWatermark } from '../../components/common/Logo';
 import { Text } from '../../components/common/Text';
+import { useIsKeyboardVisible } from '../../components/common/useIsKeyboardVisible';
 import { useDevice } from '../../device/device-context';
 import { createThemedStyles, useTheme } from '../../theme/theme-context';
 import { radius, spacing } from '../../theme/tokens';
 
 /** Below this window height, divided by the font scale, the brand shrinks to one line. */
 const MIN_LARGE_BRAND_HEIGHT = 720;
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(Keyboard.isVisible());
-  useEffect(() => {
-    // Android emits only the `Did` events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 function Brand({ isLarge }: { isLarge: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -102,14 +82,10 @@ export function AuthLayout({ isEmergencyPinned, children }: AuthLayoutProps): Re
       <StatusBar barStyle="light-content" />
       <Brand isLarge={isBrandLarge} />
       <View style={[styles.sheet, isBrandLarge ? styles.sheetBelowLargeBrand : styles.grow]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.grow}
-        >
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
           <View style={styles.content}>{children}</View>
           {!isFooterFixed && footer}
-        </ScrollView>
+        </FormScrollView>
         {isFooterFixed && footer}
       </View>
     </KeyboardAvoidingView>

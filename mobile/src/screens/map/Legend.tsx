@@ -69,7 +69,7 @@ export function Legend({ areas }: { areas: StormArea[] }): ReactElement {
         isVisible={isOpen}
         onClose={closeSheet}
         title={t('map.legend.title')}
-        footer={<Button variant="tinted" label={t('common.done')} onPress={closeSheet} />}
+        footer={<Button label={t('common.done')} onPress={closeSheet} />}
       >
         <SectionTitle>{t('map.legend.areas')}</SectionTitle>
         <View style={styles.severityGrid}>

@@ -12,7 +12,13 @@ import { radius, spacing } from '../../theme/tokens';
 import { CardPager, SingleCard } from './CardPager';
 import { layOutPins, type PinLayout } from './lay-out-pins';
 import { Legend } from './Legend';
-import { getItemKey, listCardItems, type CurrentContent, type Selection } from './map-content';
+import {
+  getItemKey,
+  listCardItems,
+  listHighlightedAreaIds,
+  type CurrentContent,
+  type Selection,
+} from './map-content';
 import { buildAreaPolygon, buildSiteMarker, buildUserMarker } from './map-overlays';
 import { NoAlertsCard, PendingAlertsCard } from './MapCard';
 import { CenterOnMeButton, FitSitesButton, StyleToggle } from './MapControls';
@@ -62,6 +68,7 @@ export function SiteMap({ sites, content, query }: SiteMapProps): ReactElement {
   const areas = content?.areas ?? [];
   const items = content ? listCardItems(selection, sites, content) : [];
   const selectedIds = new Set(selection?.ids);
+  const highlightedAreaIds = new Set(listHighlightedAreaIds(selection, areas));
 
   function selectPin(pin: PinLayout): void {
     setSelection({ type: 'sites', ids: pin.sites.map(site => site.id) });
@@ -88,7 +95,9 @@ export function SiteMap({ sites, content, query }: SiteMapProps): ReactElement {
         ref={camera.mapRef}
         initialRegion={camera.initialRegion}
         mapStyle={mapStyle}
-        polygons={areas.map(area => buildAreaPolygon(area, mapStyle, selectedIds.has(area.id)))}
+        polygons={areas.map(area =>
+          buildAreaPolygon(area, mapStyle, highlightedAreaIds.has(area.id)),
+        )}
         markers={position ? [...siteMarkers, buildUserMarker(position, mapStyle)] : siteMarkers}
         padding={padding}
         isInteractive

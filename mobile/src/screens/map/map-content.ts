@@ -90,6 +90,17 @@ export function listCardItems(
   return selectedItems.length > 0 ? selectedItems : content.alerts.map(toAlertItem);
 }
 
+/** The ids of the pressed areas and of every other area of their alerts. */
+export function listHighlightedAreaIds(selection: Selection, areas: MapArea[]): string[] {
+  if (selection?.type !== 'areas') return [];
+  const sourceEventIds = new Set(
+    areas.filter(area => selection.ids.includes(area.id)).flatMap(area => area.sourceEventIds),
+  );
+  return areas
+    .filter(area => area.sourceEventIds.some(id => sourceEventIds.has(id)))
+    .map(area => area.id);
+}
+
 export function getItemKey(item: CardItem): string {
   return item.type === 'alert' ? item.alert.id : item.site.id;
 }

@@ -7,7 +7,7 @@ import { getPinKind, type PinLayout } from './lay-out-pins';
 import type { StormArea } from './map-content';
 
 const STROKE_WIDTH = 1.5;
-const SELECTED_STROKE_WIDTH = 3.5;
+const SELECTED_STROKE_WIDTH = 3;
 
 export function buildAreaPolygon(
   { id, geometry, severity }: StormArea,

@@ -29,6 +29,7 @@ export function ReportConfirmation({ item }: { item?: OutboxItem }): ReactElemen
       {item && <StorageFailureNotice />}
       <EmptyState
         icon={STATUS_ICONS[status]}
+        tone={status === 'sent' ? 'success' : 'primary'}
         title={title}
         message={t(`issueReport.${status}Message`)}
       />

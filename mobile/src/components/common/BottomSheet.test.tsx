@@ -1,0 +1,43 @@
+import { buildSentAlert } from '@frostcall/dev/api-stub/builders';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { renderApp } from '../../../test/render-app';
+import { pressButton, renderFeed } from '../../../test/render-feed';
+
+const getVisibleModals = () =>
+  screen.UNSAFE_queryAllByType(Modal).filter(modal => modal.props.visible);
+
+async function openHelpSheet() {
+  const app = await renderFeed([buildSentAlert()]);
+  await pressButton('I need help');
+  await screen.findByText('Ask your safety team for help?');
+  return app;
+}
+
+test("Android's Back button closes a sheet", async () => {
+  await openHelpSheet();
+
+  act(() => fireEvent(getVisibleModals()[0]!, 'requestClose'));
+
+  await waitFor(() => expect(getVisibleModals()).toHaveLength(0));
+});
+
+test('a sheet closes when another screen opens', async () => {
+  const app = await openHelpSheet();
+
+  await app.navigate('About');
+
+  await waitFor(() => expect(getVisibleModals()).toHaveLength(0));
+});
+
+test('"Discard changes" closes the sheet and then the form', async () => {
+  const app = await renderApp();
+  await app.navigate('ReportIssue');
+  fireEvent.changeText(await screen.findByLabelText('What happened?'), 'The map is blank');
+  await screen.findByText('16 / 1,000');
+  act(() => app.runtime.navigationRef.goBack());
+
+  await pressButton('Discard changes');
+
+  await waitFor(() => expect(app.runtime.navigationRef.getCurrentRoute()?.name).toBe('Alerts'));
+});
