@@ -34,9 +34,12 @@ function isSameDay(first: Date, second: Date, timeZone?: string | null): boolean
 /** "6:41 AM", with the zone's abbreviation when `timeZone` differs from the phone's. */
 function formatClockTime(date: Date, timeZone?: string | null): string {
   const phoneTime = formatDate(date, 'time');
-  return formatDate(date, 'time', timeZone) === phoneTime
-    ? phoneTime
-    : formatDate(date, 'timeWithZone', timeZone);
+  const clockTime =
+    formatDate(date, 'time', timeZone) === phoneTime
+      ? phoneTime
+      : formatDate(date, 'timeWithZone', timeZone);
+  // No-break spaces keep "PM" on the line of its digits.
+  return clockTime.replace(/\s/g, '\u00A0');
 }
 
 /** "6:41 AM" today, "Tue 7:00 PM" within a week, otherwise "Jan 3, 7:00 PM". */

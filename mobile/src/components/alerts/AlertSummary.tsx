@@ -1,12 +1,12 @@
 import { getAlertPhase, type MapAlert, type SentAlert } from '@frostcall/contract';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime, formatTime } from '../../i18n/format-time';
-import { spacing } from '../../theme/tokens';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { spacing, typography } from '../../theme/tokens';
+import { InlineIcon } from '../common/Icon';
+import { MAX_FONT_SCALE, Text } from '../common/Text';
 import { SeverityBadge } from './SeverityBadge';
 
 type SummarizedAlert = SentAlert | MapAlert;
@@ -29,6 +29,8 @@ function formatPhase(alert: SummarizedAlert, now: Date): string {
 /** The top of an alert's card: severity, age, title, site and time line. */
 export function AlertSummary({ alert, maxLineCount }: AlertSummaryProps): ReactElement {
   const now = useNow();
+  const lineHeight =
+    typography.secondary.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.summary}>
       <View style={styles.header}>
@@ -41,8 +43,8 @@ export function AlertSummary({ alert, maxLineCount }: AlertSummaryProps): ReactE
         {alert.title}
       </Text>
       <View style={styles.site}>
-        <View style={styles.siteIcon}>
-          <Icon name="map-marker-outline" size={16} />
+        <View style={[styles.siteIcon, { height: lineHeight }]}>
+          <InlineIcon name="map-marker-outline" size={16} />
         </View>
         <Text
           variant="secondary"
@@ -67,6 +69,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   site: { flexDirection: 'row', gap: spacing.xs },
-  siteIcon: { paddingTop: 2 },
+  siteIcon: { justifyContent: 'center' },
   siteText: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/theme-context';
 import type { ToneName } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, leading }: BadgeProps): R
   const { tones } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
-      {icon ? <Icon name={icon} size={14} tone={tone} /> : leading}
+      {icon ? <InlineIcon name={icon} size={14} tone={tone} /> : leading}
       <Text variant="caption" weight="semibold" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -1,8 +1,11 @@
 import { buildSentAlert } from '@frostcall/dev/api-stub/builders';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, renderFeed } from '../../../test/render-feed';
+import { ScreenObscuredContext } from '../../hooks/useIsScreenObscured';
+import { BottomSheet } from './BottomSheet';
 
 const getVisibleModals = () =>
   screen.UNSAFE_queryAllByType(Modal).filter(modal => modal.props.visible);
@@ -40,4 +43,20 @@ test('"Discard changes" closes the sheet and then the form', async () => {
   await pressButton('Discard changes');
 
   await waitFor(() => expect(app.runtime.navigationRef.getCurrentRoute()?.name).toBe('Alerts'));
+});
+
+test('a sheet that closes behind the lock screen reports that it is hidden', () => {
+  const onHidden = jest.fn();
+  const buildSheet = (isVisible: boolean) => (
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <ScreenObscuredContext value>
+        <BottomSheet isVisible={isVisible} title="Send" onClose={jest.fn()} onHidden={onHidden} />
+      </ScreenObscuredContext>
+    </SafeAreaInsetsContext>
+  );
+  render(buildSheet(true));
+
+  screen.rerender(buildSheet(false));
+
+  expect(onHidden).toHaveBeenCalledTimes(1);
 });

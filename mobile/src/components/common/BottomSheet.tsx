@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import {
   useContext,
   useEffect,
+  useRef,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -55,15 +56,26 @@ export function BottomSheet({
     if (isVisible) return navigation?.addListener('blur', onClose);
   }, [isVisible, navigation, onClose]);
 
-  // A native modal would be drawn above the lock screen.
-  if (useIsScreenObscured()) return null;
+  // A native modal would be drawn above the lock screen, so a sheet behind it has no animation.
+  const isObscured = useIsScreenObscured();
+  const isHiddenEventPending = useRef(false);
+  function emitHidden(): void {
+    if (!isHiddenEventPending.current) return;
+    isHiddenEventPending.current = false;
+    onHidden?.();
+  }
+  useEffect(() => {
+    if (isVisible) isHiddenEventPending.current = true;
+    else if (isObscured) emitHidden();
+  });
+  if (isObscured) return null;
 
   return (
     <Modal
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      onModalHide={emitHidden}
       backdropColor={colors.backdrop}
       backdropOpacity={0.55}
       animationInTiming={durationMs}
@@ -124,9 +136,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     paddingHorizontal: 20,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.base,
+    paddingBottom: spacing.sm,
     gap: spacing.md,
   },
   header: { gap: 6 },
-  footer: { paddingHorizontal: 20, gap: spacing.sm },
+  footer: { paddingHorizontal: 20, paddingTop: spacing.sm, gap: spacing.sm },
 }));

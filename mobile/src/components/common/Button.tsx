@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/theme-context';
 import type { ColorName, Theme } from '../../theme/themes';
 import { radius, sizes, spacing } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -73,7 +73,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={theme.colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      {!isLoading && icon && <InlineIcon name={icon} size={isCompact ? 18 : 20} color={color} />}
       <Text
         variant={isCompact ? 'secondary' : 'button'}
         weight="semibold"

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { createThemedStyles } from '../../theme/theme-context';
 import { radius, sizes, spacing } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -44,7 +44,7 @@ export function Chip({
         isSelected && (isCheckbox ? styles.checked : styles.selected),
       ]}
     >
-      {iconName && <Icon name={iconName} size={16} color={color} />}
+      {iconName && <InlineIcon name={iconName} size={16} color={color} />}
       <Text
         variant="secondary"
         weight={isSelected ? 'semibold' : 'medium'}
@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     minHeight: sizes.chip,
     maxWidth: 260,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

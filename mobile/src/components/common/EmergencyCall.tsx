@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { createThemedStyles } from '../../theme/theme-context';
 import { radius, sizes, spacing } from '../../theme/tokens';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { showToast } from './Toast';
 import { Touchable } from './Touchable';
@@ -26,7 +26,7 @@ export function EmergencyCall(): ReactElement {
       <Text variant="secondary" weight="semibold" tone="danger" style={styles.prompt}>
         {t('common.emergency.prompt')}
       </Text>
-      <Icon name="phone" size={18} tone="danger" />
+      <InlineIcon name="phone" size={18} tone="danger" />
       <Text weight="bold" tone="danger">
         {t('common.emergency.call')}
       </Text>

@@ -4,6 +4,7 @@ import { spacing } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -29,6 +30,12 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const chevron = props.onPress && <Icon name="chevron-right" size={20} />;
+  const isValueStacked = useIsLargeText();
+  const valueText = value ? (
+    <Text variant="secondary" color="secondary" style={!isValueStacked && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'danger' : 'caption'} /> : leading}
@@ -36,17 +43,14 @@ export function ListRow({
         <Text weight={leading ? 'semibold' : 'regular'} color={isDestructive ? 'danger' : 'text'}>
           {title}
         </Text>
+        {isValueStacked && valueText}
         {subtitle ? (
           <Text variant="caption" color="caption">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="secondary" color="secondary" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isValueStacked && valueText}
       {trailing === undefined ? chevron : trailing}
     </>
   );

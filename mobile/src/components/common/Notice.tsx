@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Below this width, in points at the normal text size, the action moves under the message. */
-const MIN_INLINE_ACTION_WIDTH = 300;
+const MIN_INLINE_ACTION_WIDTH = 350;
 
 interface NoticeProps {
   /** Shown in bold before the message. */
@@ -39,7 +39,12 @@ export function Notice({
       hitSlop={14}
       style={isActionInline ? styles.inlineAction : styles.stackedAction}
     >
-      <Text variant="secondary" weight="semibold" tone={tone === 'neutral' ? 'primary' : tone}>
+      <Text
+        variant="secondary"
+        weight="semibold"
+        tone={tone === 'neutral' ? 'primary' : tone}
+        style={styles.actionLabel}
+      >
         {action.label}
       </Text>
     </Touchable>
@@ -57,12 +62,12 @@ export function Notice({
       />
       <View style={styles.text}>
         {title ? (
-          <Text variant="secondary" weight="semibold" tone={tone}>
+          <Text variant="secondary" weight="semibold" tone={tone} style={styles.paragraph}>
             {title}
           </Text>
         ) : null}
         {message ? (
-          <Text variant="secondary" tone={tone} style={styles.message}>
+          <Text variant="secondary" tone={tone} style={styles.paragraph}>
             {message}
           </Text>
         ) : null}
@@ -82,7 +87,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  message: { flexShrink: 1 },
+  paragraph: { maxWidth: '100%' },
+  actionLabel: { textDecorationLine: 'underline' },
   inlineAction: { maxWidth: '40%' },
   stackedAction: { width: '100%', marginTop: spacing.sm },
 });

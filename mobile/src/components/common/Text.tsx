@@ -4,6 +4,14 @@ import { useTheme } from '../../theme/theme-context';
 import type { ColorName, ToneName } from '../../theme/themes';
 import { fonts, typography, type FontWeight, type TextVariant } from '../../theme/tokens';
 
+export const MAX_FONT_SCALE = 2;
+/** As on both platforms, text that is already large grows less. */
+const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -25,7 +33,7 @@ export function Text({
   const { colors, tones } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={HEADING_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

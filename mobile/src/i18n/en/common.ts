@@ -54,7 +54,7 @@ export const commonStrings = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your check-ins are saved. Reload Frostcall to carry on.',
+    message: 'Your check-ins are saved. Reload Frostcall to continue.',
     action: 'Reload',
   },
   officialText: {

@@ -9,6 +9,7 @@ import { Icon } from '../../components/common/Icon';
 import { SectionTitle } from '../../components/common/ListGroup';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
+import { useIsLargeText } from '../../components/common/useIsLargeText';
 import { Pin } from '../../components/maps/Pin';
 import { AREA_FILL_ALPHA, mapColors } from '../../theme/map-colors';
 import { spacing } from '../../theme/tokens';
@@ -32,6 +33,7 @@ function Swatch({ severity, size }: { severity: Severity; size: number }): React
 export function Legend({ areas }: { areas: StormArea[] }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const closeSheet = (): void => setIsOpen(false);
   const drawnSeverities = SEVERITIES.filter(severity =>
     areas.some(area => area.severity === severity),
@@ -74,7 +76,7 @@ export function Legend({ areas }: { areas: StormArea[] }): ReactElement {
         <SectionTitle>{t('map.legend.areas')}</SectionTitle>
         <View style={styles.severityGrid}>
           {SEVERITIES.map(severity => (
-            <View key={severity} style={[styles.row, styles.severityCell]}>
+            <View key={severity} style={[styles.row, { width: isLargeText ? '100%' : '50%' }]}>
               <Swatch severity={severity} size={24} />
               <SeverityBadge severity={severity} />
             </View>
@@ -112,7 +114,6 @@ const styles = StyleSheet.create({
   summaryEntry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   swatch: { borderRadius: spacing.xs, borderWidth: 1.5 },
   severityGrid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  severityCell: { minWidth: '50%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rowText: { flex: 1 },
 });

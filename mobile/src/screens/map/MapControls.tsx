@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View, type ViewProps } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { Text } from '../../components/common/Text';
@@ -13,6 +13,9 @@ import { useMapStyle } from './useMapTheme';
 
 /** Larger text would push the controls off a narrow screen or over the whole map. */
 export const CONTROL_MAX_FONT_SCALE = 1.2;
+
+/** In a shorter window, the label of "Center on me" would cover the fitted sites. */
+const MIN_LABELLED_BUTTON_WINDOW_HEIGHT = 640;
 
 const STYLE_OPTIONS: { mapStyle: MapStyle; icon: IconName }[] = [
   { mapStyle: 'icy_blue', icon: 'snowflake' },
@@ -84,6 +87,7 @@ export function CenterOnMeButton({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLabel = useWindowDimensions().height >= MIN_LABELLED_BUTTON_WINDOW_HEIGHT;
   return (
     <FloatingSurface style={styles.centerSurface}>
       <Touchable
@@ -98,14 +102,16 @@ export function CenterOnMeButton({
         ) : (
           <Icon name="crosshairs-gps" size={20} color="primary" />
         )}
-        <Text
-          variant="secondary"
-          weight="semibold"
-          color="primary"
-          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        >
-          {t('map.centerOnMe')}
-        </Text>
+        {hasLabel && (
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="primary"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          >
+            {t('map.centerOnMe')}
+          </Text>
+        )}
       </Touchable>
     </FloatingSurface>
   );
@@ -132,7 +138,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow, isDark }) => ({
   centerSurface: { alignSelf: 'flex-end', marginHorizontal: spacing.base },
   centerButton: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.base,
+    paddingHorizontal: 14,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 
 export const LOCK_TIMEOUT_MS = 5 * 60_000;
@@ -16,7 +16,8 @@ export function useLock(isEnabled: boolean): Lock {
   // A sign-out lifts the lock, so that the next session starts without it.
   if (isLocked && !isEnabled) setIsLocked(false);
 
-  useEffect(() => {
+  // A change between the render and a passive effect would be missed.
+  useLayoutEffect(() => {
     let backgroundedAt: number | null = null;
     const subscription = AppState.addEventListener('change', status => {
       // iOS is `inactive` during its own dialogs, the biometric prompt included.
