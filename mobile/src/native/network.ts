@@ -6,6 +6,8 @@ export function createNetwork(apiUrl: string): Network {
     // The default URL belongs to a third party. Any answer from our server proves a connection.
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: () => Promise.resolve(true),
+    // Android's own check fails on a workplace network that blocks Google and allows our server.
+    useNativeReachability: false,
   });
   return {
     subscribe: listener =>

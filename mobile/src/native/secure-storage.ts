@@ -1,12 +1,21 @@
 import * as Keychain from 'react-native-keychain';
 import type { KeyValueStorage } from '../device/store-services';
 
+/**
+ * The library documents these as not fixable by a retry, so the user has to sign in again. When
+ * Android has lost the keystore key, it decrypts with a new key and reports INTERNAL_ERROR.
+ */
+const PERMANENT_READ_ERRORS = [
+  Keychain.ERROR_CODE.AUTH_INVALIDATED,
+  Keychain.ERROR_CODE.INTERNAL_ERROR,
+  Keychain.ERROR_CODE.STORAGE_ACCESS_ERROR,
+];
+
 export const secureStorage: KeyValueStorage = {
   async getItem(key) {
     const credentials = await Keychain.getGenericPassword({ service: key }).catch(
       (error: Error & { code?: Keychain.ERROR_CODE }) => {
-        // The library documents this error as permanent, so the user has to sign in again.
-        if (error.code === Keychain.ERROR_CODE.STORAGE_ACCESS_ERROR) return null;
+        if (error.code && PERMANENT_READ_ERRORS.includes(error.code)) return null;
         throw error;
       },
     );

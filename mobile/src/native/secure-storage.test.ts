@@ -1,0 +1,18 @@
+import { NativeModules } from 'react-native';
+
+const getGenericPasswordForOptions = jest.fn();
+NativeModules.RNKeychainManager = { getGenericPasswordForOptions };
+const { secureStorage } = jest.requireActual<typeof import('./secure-storage')>('./secure-storage');
+
+test('an entry whose Android keystore key is lost reads as absent', async () => {
+  getGenericPasswordForOptions.mockRejectedValue({ code: 'E_INTERNAL_ERROR' });
+
+  await expect(secureStorage.getItem('session-tokens')).resolves.toBeNull();
+});
+
+test('a read before the first unlock of an iPhone rejects, so that it is repeated', async () => {
+  const error = { code: 'E_AUTH_INTERACTION_NOT_ALLOWED' };
+  getGenericPasswordForOptions.mockRejectedValue(error);
+
+  await expect(secureStorage.getItem('session-tokens')).rejects.toBe(error);
+});
