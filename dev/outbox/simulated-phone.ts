@@ -8,9 +8,8 @@ import {
 import { createTokenStore } from '@frostcall/mobile/src/api/token-store';
 import type { StoreServices, KeyValueStorage } from '@frostcall/mobile/src/device/store-services';
 import { createStore, type AppStore } from '@frostcall/mobile/src/store/create-store';
-import { restoreSession, startSession } from '@frostcall/mobile/src/store/session-thunks';
+import { startSession } from '@frostcall/mobile/src/store/session-thunks';
 import { AxiosError, type AxiosResponse } from 'axios';
-import { persistStore } from 'redux-persist';
 
 export const NETWORK_CONDITIONS = [
   'healthy',
@@ -34,7 +33,7 @@ export interface SimulatedPhone {
 }
 
 /** Once `isRunning` returns false, writes no longer reach `values`. */
-function createProcessStorage(
+export function createProcessStorage(
   values: Map<string, string>,
   isRunning: () => boolean,
 ): KeyValueStorage {
@@ -96,17 +95,8 @@ export async function startSimulatedPhone(
     };
     // The store uses no other device service.
     const device = { storage, generateUuid: (): string => randomUUID() } as StoreServices;
-    const store = createStore({
-      apiClient,
-      tokenStore,
-      device,
-      flushState: (): Promise<void> => persistor.flush(),
-    });
-    let onRehydrated: () => void;
-    const rehydration = new Promise<void>(resolve => (onRehydrated = resolve));
-    const persistor = persistStore(store, null, () => onRehydrated());
-    await rehydration;
-    await store.dispatch(restoreSession());
+    const { store, ready } = createStore({ apiClient, tokenStore, device });
+    await ready;
     return store;
   }
 

@@ -57,6 +57,8 @@ export function useCachedFeed(siteId?: string): FeedQuery {
 
   return {
     ...applySnapshot({ ...query, data }, snapshot),
+    // A failed further page does not make the loaded pages stale.
+    error: query.isFetchNextPageError ? undefined : query.error,
     isFetchingNextPage: query.isFetchingNextPage,
     isFetchNextPageError: query.isFetchNextPageError,
     loadNextPage() {

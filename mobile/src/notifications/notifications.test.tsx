@@ -171,6 +171,18 @@ describe('a background fetch', () => {
     expect(app.device.notifications.displayed).toEqual([]);
   });
 
+  test('with no screen mounted dismisses the notifications of a revoked session', async () => {
+    const app = await renderBackgroundApp();
+    await waitForReceipt(app, (await pushAlert(app)).id);
+    screen.unmount();
+    app.stub.failRoute('listAlerts', 'unauthorized');
+    app.stub.failRoute('refreshSession', 'unauthorized');
+
+    await app.device.backgroundFetch.runTask();
+
+    expect(app.device.notifications.visibleIds.size).toBe(0);
+  });
+
   test('sends a queued check-in', async () => {
     const app = await renderBackgroundApp();
     const alert = await pushAlert(app);

@@ -8,7 +8,6 @@ import {
   permissionRead,
   selectUnconfirmedAlertIds,
 } from '../store/notifications-slice';
-import { selectIsSignedIn } from '../store/session-slice';
 import { displayMissedAlerts } from './display-missed-alerts';
 import { displayPush } from './display-push';
 import { sendReceipts } from './send-receipts';
@@ -18,7 +17,7 @@ import { useNotificationNavigation } from './useNotificationNavigation';
 const RECEIPT_RETRY_INTERVAL_MS = 15_000;
 
 function usePushDisplay(): void {
-  const { device, socketClient, store } = useRuntime();
+  const { socketClient, store } = useRuntime();
   useEffect(() => {
     const { socket } = socketClient;
     const handlePush = (push: PushPayload): void => void store.dispatch(displayPush(push));
@@ -31,10 +30,8 @@ function usePushDisplay(): void {
     socket.on('push', handlePush).on('connect', handleResync).on('resync', handleResync);
     return () => {
       socket.off('push', handlePush).off('connect', handleResync).off('resync', handleResync);
-      // The next user of this phone must not see or answer them.
-      if (!selectIsSignedIn(store.getState())) void device.notifications.dismiss();
     };
-  }, [device, socketClient, store]);
+  }, [socketClient, store]);
 }
 
 function useReceiptSync(): void {

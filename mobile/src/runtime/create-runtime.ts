@@ -1,5 +1,4 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { createApiClient } from '../api/api-client';
 import { createSocketClient } from '../api/socket-client';
@@ -7,7 +6,7 @@ import { createTokenStore } from '../api/token-store';
 import type { DeviceServices } from '../device/device-services';
 import type { RootStackParamList } from '../navigation/types';
 import { createStore } from '../store/create-store';
-import { endSession, restoreSession } from '../store/session-thunks';
+import { endRevokedSession } from '../store/session-thunks';
 import { observeDeviceState } from './observe-device-state';
 import type { Runtime } from './runtime';
 
@@ -22,19 +21,9 @@ export function createRuntime({
   const apiClient = createApiClient({
     baseUrl: apiUrl,
     tokenStore,
-    onUnauthorized: () => void store.dispatch(endSession('revoked')),
+    onUnauthorized: () => void store.dispatch(endRevokedSession()),
   });
-  const store = createStore({
-    apiClient,
-    tokenStore,
-    device,
-    flushState: (): Promise<void> => persistor.flush(),
-  });
-
-  let onRehydrated: () => void;
-  const rehydration = new Promise<void>(resolve => (onRehydrated = resolve));
-  const persistor = persistStore(store, null, () => onRehydrated());
-
+  const { store, persistor, ready } = createStore({ apiClient, tokenStore, device });
   const stopObserving = observeDeviceState(store, device.network);
 
   return {
@@ -44,7 +33,7 @@ export function createRuntime({
     apiClient,
     socketClient: createSocketClient(apiUrl, tokenStore, apiClient),
     navigationRef: createNavigationContainerRef<RootStackParamList>(),
-    ready: rehydration.then(() => store.dispatch(restoreSession())),
+    ready,
     async dispose() {
       stopObserving();
       await persistor.flush();

@@ -108,6 +108,15 @@ export const outboxSlice = createSlice({
         { ...item, input: { ...item.input, supersededRequestIds } },
       ];
     },
+    /** The stored outbox was read after the launch, so its entries precede the current ones. */
+    storedOutboxRead(state, { payload }: PayloadAction<Omit<OutboxState, 'lastResult'>>) {
+      state.items = [...payload.items, ...state.items];
+      const storedTimes = payload.confirmedTimes.filter(
+        ({ userId, alertId }) =>
+          !state.confirmedTimes.some(time => time.userId === userId && time.alertId === alertId),
+      );
+      state.confirmedTimes = [...storedTimes, ...state.confirmedTimes];
+    },
     checkInConfirmed(state, action: PayloadAction<{ item: CheckInItem; updatedAt: string }>) {
       const { id, userId, alertId, input } = action.payload.item;
       const timeMs = Math.max(Date.parse(input.updatedAt), Date.parse(action.payload.updatedAt));
@@ -151,6 +160,7 @@ export const {
   itemQueued,
   itemRejected,
   itemRemoved,
+  storedOutboxRead,
   userItemsRemoved,
 } = outboxSlice.actions;
 export const { selectUnsentItemCount } = outboxSlice.selectors;

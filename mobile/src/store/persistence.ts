@@ -40,24 +40,34 @@ export const storedRootSchema = z.object({
 
 export type WriteListener = (result: { key: string; hasFailed: boolean }) => void;
 
+export interface MonitoredStorage extends KeyValueStorage {
+  /** The keys whose latest read failed. Writing one would erase its value, so that is refused. */
+  unreadKeys: Set<string>;
+}
+
 /** Reports the result of each write in place of rejecting. */
 export function createMonitoredStorage(
   storage: KeyValueStorage,
   onWriteEnded: WriteListener,
-): KeyValueStorage {
-  const readKeys = new Set<string>();
+): MonitoredStorage {
+  const unreadKeys = new Set<string>();
 
   async function writeItem(key: string, value: string): Promise<void> {
-    // After a failed read the state is empty, and writing it would erase the stored value.
-    if (!readKeys.has(key)) throw new Error(`Storage key ${key} could not be read`);
+    if (unreadKeys.has(key)) throw new Error(`Storage key ${key} could not be read`);
     await storage.setItem(key, value);
   }
 
   return {
+    unreadKeys,
     async getItem(key) {
-      const value = await storage.getItem(key);
-      readKeys.add(key);
-      return value;
+      try {
+        const value = await storage.getItem(key);
+        unreadKeys.delete(key);
+        return value;
+      } catch (error) {
+        unreadKeys.add(key);
+        throw error;
+      }
     },
     setItem: (key, value) =>
       writeItem(key, value).then(

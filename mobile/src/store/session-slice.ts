@@ -12,6 +12,8 @@ interface SessionState {
   biometricUserIds: string[];
   /** Failed prompts and wrong passwords since the last unlock. */
   unlockFailureCount: number;
+  /** True from a deletion request with no response until the server shows that the account exists. */
+  isDeletionUnconfirmed: boolean;
 }
 
 const initialState: SessionState = {
@@ -19,6 +21,7 @@ const initialState: SessionState = {
   endReason: null,
   biometricUserIds: [],
   unlockFailureCount: 0,
+  isDeletionUnconfirmed: false,
 };
 
 const { getAccount, updateAccount } = accountApi.endpoints;
@@ -42,6 +45,9 @@ export const sessionSlice = createSlice({
       state.biometricUserIds = state.biometricUserIds.filter(id => id !== userId);
       if (isEnabled) state.biometricUserIds.push(userId);
     },
+    deletionResponseLost(state) {
+      state.isDeletionUnconfirmed = true;
+    },
     unlockFailed(state) {
       state.unlockFailureCount += 1;
     },
@@ -53,7 +59,9 @@ export const sessionSlice = createSlice({
     builder.addMatcher(
       isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
       (state, action) => {
-        if (state.account?.user.id === action.payload.user.id) state.account = action.payload;
+        if (state.account?.user.id !== action.payload.user.id) return;
+        state.account = action.payload;
+        state.isDeletionUnconfirmed = false;
       },
     );
   },
@@ -72,6 +80,7 @@ export const {
   sessionStarted,
   sessionEnded,
   biometricSettingChanged,
+  deletionResponseLost,
   unlockFailed,
   unlockSucceeded,
 } = sessionSlice.actions;

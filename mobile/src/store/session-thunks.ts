@@ -12,15 +12,22 @@ import {
   requestLogOut,
   requestPasswordReset,
 } from '../api/auth';
+import { toRequestError, type RequestErrorCode } from '../api/request-error';
 import type { AppThunk } from './create-store';
+import { selectUserId } from './outbox-selectors';
 import { userItemsRemoved } from './outbox-slice';
 import {
   biometricSettingChanged,
+  deletionResponseLost,
   selectIsSignedIn,
+  selectSessionEndReason,
   sessionEnded,
   sessionStarted,
   type SessionEndReason,
 } from './session-slice';
+
+/** After these errors, the server may or may not have run the request. */
+const LOST_RESPONSE_CODES: RequestErrorCode[] = ['network_error', 'timeout', 'service_unavailable'];
 
 /** Signs out the current user, if any, and starts the given session. */
 export function startSession({
@@ -37,14 +44,34 @@ export function startSession({
   };
 }
 
-/** Removes the tokens and the cached data. The outbox stays. */
+/** Removes the tokens, the notifications and the cached data. The outbox stays. */
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore, flushState }) => {
+  return async (dispatch, _getState, { device, tokenStore, flushState }) => {
     dispatch(sessionEnded(reason));
+    // The next user of this phone must not see or answer them.
+    void device.notifications.dismiss();
     // Tokens that stay in the keychain are never read without a persisted account.
     await tokenStore.clearTokens().catch(() => undefined);
     dispatch(api.util.resetApiState());
     await flushState();
+  };
+}
+
+function endDeletedSession(userId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(userItemsRemoved(userId));
+    dispatch(biometricSettingChanged({ userId, isEnabled: false }));
+    await dispatch(endSession('account_deleted'));
+  };
+}
+
+/** Handles the server's refusal of the session, which also confirms an unconfirmed deletion. */
+export function endRevokedSession(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { account, isDeletionUnconfirmed } = getState().session;
+    return dispatch(
+      account && isDeletionUnconfirmed ? endDeletedSession(account.user.id) : endSession('revoked'),
+    );
   };
 }
 
@@ -92,10 +119,22 @@ export function signOut(reason: SessionEndReason = 'signed_out'): AppThunk<Promi
 }
 
 export function deleteAccount(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { apiClient }) => {
-    await requestAccountDeletion(apiClient);
-    dispatch(userItemsRemoved(userId));
-    dispatch(biometricSettingChanged({ userId, isEnabled: false }));
-    await dispatch(endSession('account_deleted'));
+  return async (dispatch, getState, { apiClient, flushState }) => {
+    try {
+      await requestAccountDeletion(apiClient);
+    } catch (error) {
+      if (!LOST_RESPONSE_CODES.includes(toRequestError(error).code)) throw error;
+      // The deletion disconnects the socket, whose reconnect can end the session before the timeout.
+      if (selectSessionEndReason(getState()) === 'revoked') {
+        return dispatch(endDeletedSession(userId));
+      }
+      if (selectUserId(getState()) === userId) {
+        dispatch(deletionResponseLost());
+        dispatch(api.util.invalidateTags(['Account']));
+        await flushState();
+      }
+      throw error;
+    }
+    await dispatch(endDeletedSession(userId));
   };
 }
