@@ -1,8 +1,10 @@
 import { NativeModules } from 'react-native';
+import type * as SecureStorageModule from './secure-storage';
 
 const getGenericPasswordForOptions = jest.fn();
+// The library reads its native module once, on import.
 NativeModules.RNKeychainManager = { getGenericPasswordForOptions };
-const { secureStorage } = jest.requireActual<typeof import('./secure-storage')>('./secure-storage');
+const { secureStorage } = jest.requireActual<typeof SecureStorageModule>('./secure-storage');
 
 test('an entry whose Android keystore key is lost reads as absent', async () => {
   getGenericPasswordForOptions.mockRejectedValue({ code: 'E_INTERNAL_ERROR' });

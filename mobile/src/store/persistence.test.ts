@@ -155,7 +155,7 @@ test('a response that arrives after a sign-out is not cached', async () => {
   const sendRequest = jest.spyOn(app.runtime.apiClient, 'sendRequest');
 
   await Promise.allSettled([fetchMap(app)]);
-  await Promise.all(sendRequest.mock.results.map(({ value }) => value));
+  await Promise.all(sendRequest.mock.results.map(({ value }) => value as Promise<unknown>));
   await screen.findByLabelText('Work email');
 
   expect(JSON.stringify(app.runtime.store.getState())).not.toContain('Blizzard Warning');

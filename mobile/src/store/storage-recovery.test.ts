@@ -13,7 +13,7 @@ const OUTBOX_KEY = 'persist:outbox';
 /** Returns the function that makes `failingKey` readable again. */
 async function relaunchWithFailingRead(app: TestApp, failingKey: string) {
   const { storage } = app.device;
-  const { getItem } = storage;
+  const getItem = storage.getItem.bind(storage);
   storage.getItem = key =>
     key === failingKey ? Promise.reject(new Error('Read failed')) : getItem(key);
   await app.relaunch();
