@@ -26,8 +26,9 @@ export function deleteAccountByEmail(
       .from(users)
       .where(eq(users.email, email))
       .for('update');
-    if (!user && !membershipCount)
+    if (!user && !membershipCount) {
       throw new ApiError('not_found', 'email has no account and no invite');
+    }
 
     if (user) {
       await closeHelpRequests(transaction, user.id, clock.now());
