@@ -173,6 +173,18 @@ captureScreen(
 
 captureScreen('record-content', 'AlertRecord', prepareRecord, 'Approved');
 captureScreen('record-offline', 'AlertRecord', prepareRecord, 'Approved', setOffline);
+captureScreen(
+  'record-loading',
+  'AlertRecord',
+  stub => stub.stallRoute('listAuditEvents'),
+  /^Record$/,
+);
+captureScreen(
+  'record-error',
+  'AlertRecord',
+  stub => stub.failRoute('listAuditEvents'),
+  "Couldn't load this",
+);
 captureScreen('record-empty', 'AlertRecord', () => undefined, 'Nothing here yet');
 
 captureScene('feed-help-requests', {

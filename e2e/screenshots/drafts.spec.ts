@@ -81,6 +81,11 @@ captureQueue(
   page => waitForText(page, 'No drafts waiting'),
 );
 captureQueue(
+  'no-sites',
+  stub => stub.records.sites.clear(),
+  page => waitForText(page, 'No sites to watch yet'),
+);
+captureQueue(
   'loading',
   stub => stub.stallRoute('listDrafts'),
   page => page.getByRole('progressbar').last().waitFor(),
@@ -238,6 +243,31 @@ captureReview('new-version', { body: 'WHAT: Blizzard conditions.' }, {}, async (
 captureReview('sent', {}, {}, async (page, stub) => {
   await changeDraftWhileTyping(page, stub, { status: 'sent' });
   await waitForText(page, 'Already sent');
+});
+
+for (const status of ['discarded', 'expired'] as const) {
+  const draft = buildDraft({ status });
+  captureScene(`draft-review-${status}`, {
+    role: 'lead',
+    prepare: stub => addDrafts(stub, [draft]),
+    async show(page) {
+      await navigateTo(page, 'DraftReview', { draftId: draft.id });
+      await waitForText(page, 'Back to drafts');
+    },
+  });
+}
+captureScene('draft-review-loading', {
+  role: 'lead',
+  prepare: stub => stub.stallRoute('getDraft'),
+  show: page => navigateTo(page, 'DraftReview', { draftId: randomUUID() }),
+});
+captureScene('draft-review-error', {
+  role: 'lead',
+  prepare: stub => stub.failRoute('getDraft'),
+  async show(page) {
+    await navigateTo(page, 'DraftReview', { draftId: randomUUID() });
+    await waitForText(page, "Couldn't load this");
+  },
 });
 
 function addSites(stub: ApiStub) {

@@ -154,7 +154,7 @@ captureManagementScene('sites-empty', {
 captureManagementScene('people-no-matches', {
   screen: 'People',
   text: 'Nobody matches',
-  act: page => page.getByLabel('Search by name or email').fill('Zed'),
+  act: page => page.getByLabel('Search people').fill('Zed'),
 });
 
 const params = { siteId: STUB_SITE_ID };

@@ -1,6 +1,7 @@
 export const dashboardStrings = {
   title: 'Check-ins',
-  summary: '{{title}} · {{site}} · {{people}}',
+  summary: '{{site}} · {{people}}',
+  members: 'People',
   percent: '{{percent}}%',
   responded: 'responded',
   number: '{{value, number}}',
@@ -39,7 +40,7 @@ export const dashboardStrings = {
   remind: {
     action_one: 'Remind {{count, number}} person',
     action_other: 'Remind {{count, number}} people',
-    wait: 'Remind again at {{time}}',
+    wait: 'Reminder sent. You can remind again at {{time}}.',
     sent_zero: 'No reminder was sent.',
     sent_one: 'Reminder sent to {{count, number}} person.',
     sent_other: 'Reminder sent to {{count, number}} people.',
@@ -84,7 +85,7 @@ export const dashboardStrings = {
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'Entries appear as soon as they happen.',
     category: { all: 'All', alert: 'Alert', response: 'Responses', help: 'Help' },
-    deletedAccount: 'Deleted account',
+    deletedAccount: 'a deleted account',
     actor: 'By {{name}}',
     subject: 'for {{name}}',
     deviceTime: 'Phone time {{time}}',

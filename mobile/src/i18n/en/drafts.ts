@@ -31,6 +31,10 @@ export const draftsStrings = {
         message: 'Drafts that you hold wait here until you decide.',
       },
     },
+    noSites: {
+      title: 'No sites to watch yet',
+      message: 'Drafts start from the weather at your sites, so add a site first.',
+    },
     writeMessage: 'Write a message',
     showAll: 'Show all drafts',
   },
@@ -67,6 +71,7 @@ export const draftsStrings = {
     saveEdit: 'Save Edit',
     saved: 'Edit saved. Nothing has been sent.',
     approve: 'Approve & Send · {{people}}',
+    approveShort: 'Approve & Send',
     hold: 'Hold',
     held: 'On hold. Nothing has been sent.',
     discard: 'Discard',
@@ -102,7 +107,7 @@ export const draftsStrings = {
     confirm: 'Send now',
     outdated: 'A draft changed just now. Nothing has been sent.',
     reviewChange: 'Review the change',
-    approved: 'Approved. Sending to {{people}}.',
+    approved: 'Approved. Sending to {{people}}. Follow their check-ins in Alerts.',
     conflict: 'Nothing was sent, because a draft changed.',
   },
   discard: {
@@ -127,6 +132,8 @@ export const draftsStrings = {
     title: 'The official alert changed after the edit.',
     message: 'Check that the edited text is still right.',
     open: 'See what changed',
+    changeCount_one: '{{count, number}} change',
+    changeCount_other: '{{count, number}} changes',
     sheetTitle: 'What changed',
     sheetMessage:
       'The official alert from {{previousTime}}, compared with the one from {{currentTime}}.',

@@ -1,5 +1,5 @@
 export const peopleStrings = {
-  search: 'Search by name or email',
+  search: 'Search people',
   filters: {
     all: 'All',
     leads: 'Safety leads',
@@ -95,7 +95,7 @@ export const peopleStrings = {
       "Choose a CSV or Excel (.xlsx) file. You'll see a preview before anyone is invited.",
     columnsTitle: 'Columns',
     columns: {
-      email: { title: 'Email', description: 'One address a row' },
+      email: { title: 'Email', description: 'One address per row' },
       sites: { title: 'Sites', description: 'Your site names, separated by semicolons' },
       role: {
         title: 'Role (optional)',
@@ -124,7 +124,7 @@ export const peopleStrings = {
     imported_one: '{{count, number}} person imported',
     imported_other: '{{count, number}} people imported',
     emailProgress: '{{sentCount, number}} of {{inviteCount, number}} invite emails sent',
-    emailProgressHint: 'Sending carries on if you leave this screen.',
+    emailProgressHint: 'Sending continues if you leave this screen.',
     emailsSent_one: 'The invite email was sent',
     emailsSent_other: 'All {{count, number}} invite emails were sent',
     categoryCount: '{{category}} {{count, number}}',

@@ -44,7 +44,7 @@ export function SiteChannels({ siteId }: { siteId: string }): ReactElement {
           <View style={styles.header}>
             <View>
               {site && (
-                <Text role="heading" variant="heading">
+                <Text role="heading" variant="heading" numberOfLines={3}>
                   {site.name}
                 </Text>
               )}

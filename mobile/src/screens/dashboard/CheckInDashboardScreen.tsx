@@ -1,4 +1,5 @@
 import type { ResponseFilter } from '@frostcall/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { flattenPages } from '../../api/api';
 import { useListCheckInsInfiniteQuery } from '../../api/check-ins';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
+import { SectionTitle } from '../../components/common/ListGroup';
 import { OfflineActionNotice } from '../../components/common/QueryStates';
 import { SearchField } from '../../components/common/SearchField';
 import { StackScreen } from '../../components/common/StackScreen';
@@ -14,6 +16,7 @@ import { useResolveSheet } from '../../components/help/useResolveSheet';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
+import { useAndroidBack } from '../auth/useAndroidBack';
 import { DeliveryAndRecord } from './DeliveryAndRecord';
 import { HeaderActions } from './HeaderActions';
 import { buildDashboardItems, type DashboardItem } from './list-items';
@@ -47,6 +50,9 @@ export function CheckInDashboardScreen({
     [currentData, isFiltered],
   );
 
+  // Android's Back button closes the search before it leaves the screen.
+  useAndroidBack(useIsFocused() && isSearching ? () => setSearchText(null) : null);
+
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
@@ -66,6 +72,13 @@ export function CheckInDashboardScreen({
 
   function renderItem({ item }: { item: DashboardItem }): ReactElement {
     if (item.type === 'deliveryAndRecord') return <DeliveryAndRecord alertId={alertId} />;
+    if (item.type === 'membersTitle') {
+      return (
+        <View style={styles.membersTitle}>
+          <SectionTitle>{t('dashboard.members')}</SectionTitle>
+        </View>
+      );
+    }
     const position = { isFirst: item.isFirst, isLast: item.isLast };
     if (item.type === 'member') return <MemberRow {...item.row} {...position} />;
     return (
@@ -139,5 +152,6 @@ export function CheckInDashboardScreen({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.base, paddingVertical: spacing.xs },
+  membersTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   lastHelpRow: { marginBottom: spacing.md },
 });

@@ -8,6 +8,7 @@ import { Avatar } from '../../components/common/Avatar';
 import { Badge } from '../../components/common/Badge';
 import { GroupedItem } from '../../components/common/GroupedItem';
 import { Text } from '../../components/common/Text';
+import { useIsNarrowLayout } from '../../components/common/useIsNarrowLayout';
 import { formatTime } from '../../i18n/format-time';
 import { spacing } from '../../theme/tokens';
 
@@ -45,15 +46,17 @@ export const MemberRow = memo(function MemberRow({
   ...row
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { displayName, response, note } = row;
+  const isResolved = response === 'need_help' && Boolean(row.helpRequest);
   const isUnreached = !response && !row.receivedAt && !row.emailedAt;
 
   return (
     <GroupedItem isFirst={isFirst} isLast={isLast}>
       <View accessible style={styles.row}>
-        <Avatar name={displayName} />
+        {!isNarrow && <Avatar name={displayName} />}
         <View style={styles.content}>
-          <View style={styles.text}>
+          <View style={[styles.text, isNarrow && styles.fullWidth]}>
             <Text weight="semibold">{displayName}</Text>
             <Text variant="caption" color="caption" tone={isUnreached ? 'warning' : undefined}>
               {describeRow(t, row, new Date())}
@@ -68,7 +71,7 @@ export const MemberRow = memo(function MemberRow({
             {response ? (
               <Badge
                 label={t(`common.response.${response}`)}
-                tone={RESPONSE_STYLES[response].tone}
+                tone={isResolved ? 'neutral' : RESPONSE_STYLES[response].tone}
                 icon={RESPONSE_STYLES[response].selectedIcon}
               />
             ) : (
@@ -99,4 +102,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
+  fullWidth: { width: '100%' },
 });

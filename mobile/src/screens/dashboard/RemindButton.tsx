@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemindMembersMutation } from '../../api/check-ins';
 import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { showToast } from '../../components/common/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -35,17 +36,21 @@ export function RemindButton({
     showToast('info', `${sentMessage} ${t('dashboard.remind.muted', { count: data.mutedCount })}`);
   }
 
+  if (isWaiting) {
+    return (
+      <Notice
+        icon="clock-outline"
+        message={t('dashboard.remind.wait', { time: formatTime(nextReminderAt, now) })}
+      />
+    );
+  }
   return (
     <Button
       variant="tinted"
-      icon={isWaiting ? 'clock-outline' : 'bell-ring-outline'}
-      label={
-        isWaiting
-          ? t('dashboard.remind.wait', { time: formatTime(nextReminderAt, now) })
-          : t('dashboard.remind.action', { count: noResponseCount })
-      }
+      icon="bell-ring-outline"
+      label={t('dashboard.remind.action', { count: noResponseCount })}
       isLoading={isLoading}
-      disabled={isWaiting || !isOnline}
+      disabled={!isOnline}
       onPress={() => void handlePress()}
     />
   );

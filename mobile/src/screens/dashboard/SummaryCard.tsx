@@ -16,13 +16,17 @@ export function SummaryCard({ dashboard }: { dashboard: Dashboard }): ReactEleme
 
   return (
     <Card style={styles.card}>
-      <Text variant="caption" color="caption">
-        {t('dashboard.summary', {
-          title: alertTitle,
-          site: siteName,
-          people: t('common.peopleCount', { count: getTotalCount(counts) }),
-        })}
-      </Text>
+      <View accessible>
+        <Text weight="semibold" numberOfLines={2}>
+          {alertTitle}
+        </Text>
+        <Text variant="caption" color="caption">
+          {t('dashboard.summary', {
+            site: siteName,
+            people: t('common.peopleCount', { count: getTotalCount(counts) }),
+          })}
+        </Text>
+      </View>
       <View style={styles.chart}>
         <ResponseRing counts={counts} />
         <View style={styles.legend}>

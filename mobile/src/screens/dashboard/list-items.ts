@@ -8,7 +8,8 @@ interface GroupPosition {
 export type DashboardItem =
   | ({ type: 'help'; key: string; request: HelpRequest } & GroupPosition)
   | ({ type: 'member'; key: string; row: DashboardRow } & GroupPosition)
-  | { type: 'deliveryAndRecord'; key: string };
+  | { type: 'deliveryAndRecord'; key: string }
+  | { type: 'membersTitle'; key: string };
 
 function getGroupPosition(index: number, group: unknown[]): GroupPosition {
   return { isFirst: index === 0, isLast: index === group.length - 1 };
@@ -36,6 +37,9 @@ export function buildDashboardItems(
       ...getGroupPosition(index, requests),
     })),
     ...(isFiltered ? [] : [{ type: 'deliveryAndRecord', key: 'deliveryAndRecord' } as const]),
+    ...(isFiltered || memberRows.length === 0
+      ? []
+      : [{ type: 'membersTitle', key: 'membersTitle' } as const]),
     ...memberRows.map((row, index): DashboardItem => ({
       type: 'member',
       key: row.userId,

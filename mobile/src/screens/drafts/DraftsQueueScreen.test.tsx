@@ -28,6 +28,14 @@ test('an empty queue says that no draft is waiting', async () => {
   expect(await screen.findByText('No drafts waiting')).toBeOnTheScreen();
 });
 
+test('a lead with no site is asked to add one', async () => {
+  await renderQueue([], stub => stub.records.sites.clear());
+
+  await pressButton('Add site');
+
+  expect(await screen.findByLabelText('Latitude')).toBeOnTheScreen();
+});
+
 test('drafts are grouped by site, with the most severe site first', async () => {
   const erie = { siteId: randomUUID(), siteName: 'Erie Depot', memberCount: 96 };
   await renderQueue([

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useListDraftsQuery } from '../../api/drafts';
-import { EmptyState } from '../../components/common/EmptyState';
 import { GroupedItem } from '../../components/common/GroupedItem';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import { SectionTitle } from '../../components/common/ListGroup';
@@ -13,13 +11,13 @@ import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme/tokens';
 import { DraftRow } from './queue/DraftRow';
+import { EmptyQueue } from './queue/EmptyQueue';
 import { QueueFilters } from './queue/QueueFilters';
 import { QueueHeader } from './queue/QueueHeader';
 import { filterDrafts, groupDraftsBySite, type QueueFilter } from './queue/queue-sections';
 
 export function DraftsQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const now = useNow();
   const query = useListDraftsQuery();
   const refreshProps = usePullToRefresh(query.refetch);
@@ -30,11 +28,6 @@ export function DraftsQueueScreen(): ReactElement {
     () => groupDraftsBySite(filterDrafts(drafts ?? [], filter)),
     [drafts, filter],
   );
-
-  const emptyAction =
-    filter === 'all'
-      ? { label: t('drafts.queue.writeMessage'), onPress: () => navigation.navigate('NewMessage') }
-      : { label: t('drafts.queue.showAll'), onPress: () => setFilter('all') };
 
   return (
     <HeroScreen header={<QueueHeader />}>
@@ -55,11 +48,7 @@ export function DraftsQueueScreen(): ReactElement {
         }
         ListEmptyComponent={
           drafts ? (
-            <EmptyState
-              title={t(`drafts.queue.empty.${filter}.title`)}
-              message={t(`drafts.queue.empty.${filter}.message`)}
-              action={emptyAction}
-            />
+            <EmptyQueue filter={filter} onClearFilter={() => setFilter('all')} />
           ) : (
             <QueryPlaceholder query={query} />
           )

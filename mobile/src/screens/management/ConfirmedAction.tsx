@@ -15,6 +15,7 @@ interface ConfirmedActionProps {
   isDestructive: boolean;
   disabled?: boolean;
   sendRequest: () => Promise<unknown>;
+  /** Called once the sheet is hidden, because iOS can strand the modal of a removed screen. */
   onSuccess?: () => void;
 }
 
@@ -29,7 +30,7 @@ export function ConfirmedAction({
   ...sheetProps
 }: ConfirmedActionProps): ReactElement {
   const isOnline = useIsOnline();
-  const [phase, setPhase] = useState<'closed' | 'asking' | 'sending'>('closed');
+  const [phase, setPhase] = useState<'closed' | 'asking' | 'sending' | 'succeeded'>('closed');
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function confirmAction(): Promise<void> {
@@ -37,9 +38,8 @@ export function ConfirmedAction({
     setErrorMessage(undefined);
     try {
       await sendRequest();
-      setPhase('closed');
+      setPhase('succeeded');
       showToast('success', successMessage);
-      onSuccess?.();
     } catch (error) {
       setPhase('asking');
       setErrorMessage(getErrorMessage(error));
@@ -61,12 +61,18 @@ export function ConfirmedAction({
       />
       <ConfirmSheet
         {...sheetProps}
-        isVisible={phase !== 'closed'}
+        isVisible={phase === 'asking' || phase === 'sending'}
         confirmLabel={label}
         isLoading={phase === 'sending'}
         errorMessage={errorMessage}
+        isConfirmDisabled={phase === 'succeeded'}
         onConfirm={() => void confirmAction()}
-        onClose={() => setPhase('closed')}
+        onClose={() => {
+          if (phase === 'asking') setPhase('closed');
+        }}
+        onHidden={() => {
+          if (phase === 'succeeded') onSuccess?.();
+        }}
       />
     </>
   );

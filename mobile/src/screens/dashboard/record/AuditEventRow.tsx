@@ -7,6 +7,7 @@ import { IconTile } from '../../../components/common/Avatar';
 import { GroupedItem } from '../../../components/common/GroupedItem';
 import type { IconName } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
+import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout';
 import { formatTime } from '../../../i18n/format-time';
 import type { ToneName } from '../../../theme/themes';
 
@@ -66,14 +67,17 @@ export const AuditEventRow = memo(function AuditEventRow({
   const { t } = useTranslation();
   const { response } = event.details;
   const { icon, tone } = response ? RESPONSE_STYLES[response] : EVENT_STYLES[event.type];
+  const isNarrow = useIsNarrowLayout();
   const now = new Date();
+  const time = formatTime(event.createdAt, now);
+  const description = describeEvent(t, event, now);
   return (
     <GroupedItem isFirst={isFirst} isLast={isLast}>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} size={36} />}
         title={t(response ? `common.response.${response}` : `dashboard.record.event.${event.type}`)}
-        subtitle={describeEvent(t, event, now)}
-        value={formatTime(event.createdAt, now)}
+        subtitle={isNarrow ? `${time}\n${description}`.trim() : description}
+        value={isNarrow ? undefined : time}
       />
     </GroupedItem>
   );

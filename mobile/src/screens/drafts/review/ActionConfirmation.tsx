@@ -38,6 +38,7 @@ export function ActionConfirmation({
       {...props}
       isVisible={isVisible}
       onClose={actions.closeSheet}
+      onHidden={actions.handleSheetHidden}
       isDestructive={actionName === 'discard'}
       isLoading={actions.runningAction === actionName}
       // A second tap can land here while the sheet slides away.

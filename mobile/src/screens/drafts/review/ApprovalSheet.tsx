@@ -76,6 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.muted,
   },
-  group: { flexDirection: 'row', gap: 10 },
+  group: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   groupText: { flex: 1 },
 }));

@@ -127,8 +127,8 @@ export function DraftReview({ latestDraft, staleDataNotice }: DraftReviewProps):
         onReviewChange={showLatestVersion}
       />
       <DiscardChangesGuard
-        hasChanges={hasChanges || replacedTexts.length > 0}
-        shouldClose={actions.isFinished}
+        hasChanges={!actions.isFinished && (hasChanges || replacedTexts.length > 0)}
+        shouldClose={actions.shouldClose}
       />
     </StackScreen>
   );

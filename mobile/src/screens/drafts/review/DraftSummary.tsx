@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
   },
   event: { flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
-  line: { flexDirection: 'row', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lineText: { flex: 1 },
 });

@@ -66,9 +66,7 @@ export function SourceChangeNotice({ draft }: { draft: DraftDetail }): ReactElem
         <ListRow
           icon="compare-horizontal"
           title={t('drafts.sourceChange.open')}
-          subtitle={changes
-            .map(({ label }) => label.charAt(0) + label.slice(1).toLowerCase())
-            .join(', ')}
+          subtitle={t('drafts.sourceChange.changeCount', { count: changes.length })}
           onPress={() => setIsSheetOpen(true)}
         />
       </ListGroup>

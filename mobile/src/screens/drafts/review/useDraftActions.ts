@@ -30,8 +30,10 @@ export interface Approval extends DraftContent {
 
 export interface DraftActions {
   runningAction: ActionName | null;
-  /** True once the review is over and the screen should close. */
+  /** True once the review is over. */
   isFinished: boolean;
+  /** True once the review is over and its sheet is hidden. iOS can strand the modal of a removed screen. */
+  shouldClose: boolean;
   openSheet: 'approve' | 'discard' | null;
   /** Why the open sheet's action failed. */
   sheetError: string | undefined;
@@ -44,6 +46,7 @@ export interface DraftActions {
   requestDiscard: () => void;
   confirmDiscard: () => void;
   closeSheet: () => void;
+  handleSheetHidden: () => void;
 }
 
 const CONFLICT_STATUS = 409;
@@ -61,6 +64,7 @@ export function useDraftActions(draftForm: DraftForm, recipients: Recipients): D
   const [runningAction, setRunningAction] = useState<ActionName | null>(null);
   const [isFinished, setIsFinished] = useState(false);
   const [openSheet, setOpenSheet] = useState<DraftActions['openSheet']>(null);
+  const [isSheetPresented, setIsSheetPresented] = useState(false);
   const [sheetError, setSheetError] = useState<string>();
   const [approval, setApproval] = useState<Approval | null>(null);
 
@@ -113,6 +117,7 @@ export function useDraftActions(draftForm: DraftForm, recipients: Recipients): D
     Keyboard.dismiss();
     setSheetError(undefined);
     setOpenSheet(sheetName);
+    setIsSheetPresented(true);
   }
 
   function saveAndHold(content?: DraftContent): void {
@@ -128,6 +133,7 @@ export function useDraftActions(draftForm: DraftForm, recipients: Recipients): D
   return {
     runningAction,
     isFinished,
+    shouldClose: isFinished && !isSheetPresented,
     openSheet,
     sheetError,
     approval,
@@ -176,5 +182,6 @@ export function useDraftActions(draftForm: DraftForm, recipients: Recipients): D
       // A request in flight cannot be cancelled, so its sheet stays until it has answered.
       if (!runningAction) setOpenSheet(null);
     },
+    handleSheetHidden: () => setIsSheetPresented(false),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 
 const LARGE_FONT_SCALE = 1.4;
 
@@ -15,8 +16,9 @@ function useIsKeyboardVisible(): boolean {
   return isVisible;
 }
 
-/** True while the keyboard or large text leaves the footer room for its main action only. */
+/** True while the keyboard, the offline notice or large text leaves the footer room for its main action only. */
 export function useIsFooterCompact(): boolean {
   const { fontScale } = useWindowDimensions();
-  return useIsKeyboardVisible() || fontScale >= LARGE_FONT_SCALE;
+  const isOnline = useIsOnline();
+  return useIsKeyboardVisible() || !isOnline || fontScale >= LARGE_FONT_SCALE;
 }

@@ -47,19 +47,19 @@ function ImportSteps({ sites }: { sites: Site[] }): ReactElement {
   if (step.name === 'choosing') {
     return (
       <StackScreen
+        // A new error remounts the screen, which scrolls its notice into view.
+        key={step.errorMessage}
         footer={
-          <>
-            {step.errorMessage ? (
-              <Notice tone="danger" title={step.fileName} message={step.errorMessage} />
-            ) : null}
-            <SubmitAction
-              label={t('people.import.chooseFile')}
-              icon="file-upload-outline"
-              onPress={() => void chooseFile()}
-            />
-          </>
+          <SubmitAction
+            label={t('people.import.chooseFile')}
+            icon="file-upload-outline"
+            onPress={() => void chooseFile()}
+          />
         }
       >
+        {step.errorMessage ? (
+          <Notice tone="danger" title={step.fileName} message={step.errorMessage} />
+        ) : null}
         <ImportInstructions />
       </StackScreen>
     );

@@ -41,7 +41,7 @@ describe('the people list', () => {
   test('says when a search finds nobody', async () => {
     await openPeople([buildPerson()]);
 
-    fireEvent.changeText(await screen.findByLabelText('Search by name or email'), 'Zed');
+    fireEvent.changeText(await screen.findByLabelText('Search people'), 'Zed');
 
     expect(await screen.findByText('Nobody matches')).toBeOnTheScreen();
   });

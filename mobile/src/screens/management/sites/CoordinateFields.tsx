@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import { TextField } from '../../../components/common/TextField';
+import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout';
 import { spacing } from '../../../theme/tokens';
 import { parseCoordinatePair, type Axis } from './coordinates';
 import type { SiteFormApi } from './site-form';
@@ -13,6 +14,7 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 
 function CoordinateField({ form, axis }: { form: SiteFormApi; axis: Axis }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { field, fieldState } = useController({ control: form.control, name: axis });
 
   function fillFromPair(text: string): void {
@@ -31,7 +33,7 @@ function CoordinateField({ form, axis }: { form: SiteFormApi; axis: Axis }): Rea
   }
 
   return (
-    <View style={styles.field}>
+    <View style={!isNarrow && styles.field}>
       <TextField
         ref={field.ref}
         label={t(`sites.edit.${axis}`)}
@@ -46,6 +48,7 @@ function CoordinateField({ form, axis }: { form: SiteFormApi; axis: Axis }): Rea
         autoCorrect={false}
         autoComplete="off"
         returnKeyType={axis === 'lat' ? 'next' : 'done'}
+        submitBehavior={axis === 'lat' ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={axis === 'lat' ? () => form.setFocus('lon') : undefined}
       />
     </View>
@@ -54,9 +57,10 @@ function CoordinateField({ form, axis }: { form: SiteFormApi; axis: Axis }): Rea
 
 export function CoordinateFields({ form }: { form: SiteFormApi }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.group}>
-      <View style={styles.row}>
+      <View style={[styles.fields, !isNarrow && styles.row]}>
         <CoordinateField form={form} axis="lat" />
         <CoordinateField form={form} axis="lon" />
       </View>
@@ -69,6 +73,7 @@ export function CoordinateFields({ form }: { form: SiteFormApi }): ReactElement 
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
-  row: { flexDirection: 'row', gap: spacing.md },
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   field: { flex: 1 },
 });

@@ -24,13 +24,13 @@ function isNameError(error: unknown): boolean {
   return toRequestError(error).code === 'duplicate_site_name';
 }
 
-function DeleteSiteAction({
-  site,
-  onSuccess,
-}: {
+interface DeleteSiteActionProps {
   site: Site;
+  onDeleted?: (site: Site) => void;
   onSuccess: () => void;
-}): ReactElement {
+}
+
+function DeleteSiteAction({ site, onDeleted, onSuccess }: DeleteSiteActionProps): ReactElement {
   const { t } = useTranslation();
   const [archiveSite] = useArchiveSiteMutation();
   return (
@@ -41,13 +41,22 @@ function DeleteSiteAction({
       title={t('sites.delete.title', { name: site.name })}
       message={t('sites.delete.message')}
       successMessage={t('sites.delete.done', { name: site.name })}
-      sendRequest={() => archiveSite(site.id).unwrap()}
+      sendRequest={async () => {
+        await archiveSite(site.id).unwrap();
+        onDeleted?.(site);
+      }}
       onSuccess={onSuccess}
     />
   );
 }
 
-function SiteForm({ site }: { site?: Site }): ReactElement {
+function SiteForm({
+  site,
+  onDeleted,
+}: {
+  site?: Site;
+  onDeleted?: (site: Site) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(siteFormSchema, { defaultValues: toSiteFormValues(site) });
   const [saveSite, saveState] = useSaveSiteMutation();
@@ -89,6 +98,7 @@ function SiteForm({ site }: { site?: Site }): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('lat')}
       />
       <CoordinateFields form={form} />
@@ -118,7 +128,9 @@ function SiteForm({ site }: { site?: Site }): ReactElement {
           onChange={isHub => form.setValue('isHub', isHub, { shouldDirty: true })}
         />
       </ListGroup>
-      {site && <DeleteSiteAction site={site} onSuccess={() => setIsFinished(true)} />}
+      {site && (
+        <DeleteSiteAction site={site} onDeleted={onDeleted} onSuccess={() => setIsFinished(true)} />
+      )}
       <DiscardChangesGuard hasChanges={form.formState.isDirty} shouldClose={isFinished} />
     </StackScreen>
   );
@@ -126,6 +138,12 @@ function SiteForm({ site }: { site?: Site }): ReactElement {
 
 export function SiteEditScreen({ route }: ScreenProps<'SiteEdit'>): ReactElement {
   const siteId = route.params?.siteId;
+  // A site deleted here keeps its form until the confirmation is hidden and the screen closes.
+  const [deletedSite, setDeletedSite] = useState<Site>();
   if (!siteId) return <SiteForm />;
-  return <SiteGate siteId={siteId}>{site => <SiteForm site={site} />}</SiteGate>;
+  return (
+    <SiteGate siteId={siteId} fallbackSite={deletedSite}>
+      {site => <SiteForm site={site} onDeleted={setDeletedSite} />}
+    </SiteGate>
+  );
 }

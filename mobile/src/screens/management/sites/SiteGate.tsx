@@ -9,16 +9,18 @@ import { StackScreen } from '../../../components/common/StackScreen';
 
 interface SiteGateProps {
   siteId: string;
+  /** Used when the list no longer has the site. */
+  fallbackSite?: Site;
   /** Returns undefined when the site lacks what the screen needs. */
   children: (site: Site) => ReactElement | undefined;
 }
 
 /** Renders a screen for one site once that site has loaded. */
-export function SiteGate({ siteId, children }: SiteGateProps): ReactElement {
+export function SiteGate({ siteId, fallbackSite, children }: SiteGateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useListSitesQuery();
-  const site = query.data?.find(({ id }) => id === siteId);
+  const site = query.data?.find(({ id }) => id === siteId) ?? fallbackSite;
   return (
     (site && children(site)) ?? (
       <StackScreen>
