@@ -40,7 +40,7 @@ export const dashboardStrings = {
   remind: {
     action_one: 'Remind {{count, number}} person',
     action_other: 'Remind {{count, number}} people',
-    wait: 'Reminder sent. You can remind again at {{time}}.',
+    wait: 'You can remind again at {{time}}.',
     sent_zero: 'No reminder was sent.',
     sent_one: 'Reminder sent to {{count, number}} person.',
     sent_other: 'Reminder sent to {{count, number}} people.',

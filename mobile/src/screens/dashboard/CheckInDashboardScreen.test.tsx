@@ -7,7 +7,7 @@ import {
   buildHelpRow,
 } from '@frostcall/dev/api-stub/check-in-builders';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList, Linking } from 'react-native';
+import { BackHandler, FlatList, Linking, Platform } from 'react-native';
 import { renderApp } from '../../../test/render-app';
 import { Avatar } from '../../components/common/Avatar';
 
@@ -86,6 +86,20 @@ test('a search with no match offers to show everyone', async () => {
 
   expect(await screen.findByText('June Lee')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test("Android's Back button closes the search and keeps the screen", async () => {
+    await openDashboard([buildDashboardRow({ displayName: 'June Lee' })]);
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Search people');
+    const handleBackPress = addListener.mock.lastCall![1] as () => boolean;
+
+    act(() => void expect(handleBackPress()).toBe(true));
+
+    expect(screen.queryByLabelText('Search by name')).toBeNull();
+    expect(await screen.findByText('June Lee')).toBeOnTheScreen();
+  });
+}
 
 test('a lead takes a help request', async () => {
   await openDashboard([buildHelpRow(buildHelpRequest())]);
