@@ -110,6 +110,7 @@ export const dashboardStrings = {
       help_requested: 'Help requested',
       help_acknowledged: 'Help request taken',
       help_resolved: 'Help request resolved',
+      help_closed: 'Help request closed: account deleted',
     },
   },
 } as const;

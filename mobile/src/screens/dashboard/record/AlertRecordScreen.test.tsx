@@ -31,6 +31,18 @@ test('an entry names the lead and the member', async () => {
   expect(screen.getByText('By Dana Whitfield for Theo Brandt')).toBeOnTheScreen();
 });
 
+test('a help request closed by an account deletion is not called resolved', async () => {
+  await openRecord([
+    buildAuditEvent({
+      type: 'help_resolved',
+      subject: { displayName: null },
+      details: { resolution: 'account_deleted' },
+    }),
+  ]);
+
+  expect(screen.getByText('Help request closed: account deleted')).toBeOnTheScreen();
+});
+
 test("a deleted account's response has its phone time and no name", async () => {
   await openRecord([
     buildAuditEvent({

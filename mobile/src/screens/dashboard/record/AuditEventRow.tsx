@@ -11,7 +11,7 @@ import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout'
 import { formatTime } from '../../../i18n/format-time';
 import type { ToneName } from '../../../theme/themes';
 
-const EVENT_STYLES: Record<AuditEventType, { icon: IconName; tone: ToneName }> = {
+const EVENT_STYLES: Record<AuditEventType | 'help_closed', { icon: IconName; tone: ToneName }> = {
   drafted: { icon: 'file-document-outline', tone: 'neutral' },
   refreshed: { icon: 'weather-snowy', tone: 'neutral' },
   edited: { icon: 'pencil-outline', tone: 'neutral' },
@@ -29,6 +29,7 @@ const EVENT_STYLES: Record<AuditEventType, { icon: IconName; tone: ToneName }> =
   help_requested: { icon: 'lifebuoy', tone: 'danger' },
   help_acknowledged: { icon: 'account-arrow-right-outline', tone: 'primary' },
   help_resolved: { icon: 'check-circle-outline', tone: 'success' },
+  help_closed: { icon: 'account-off-outline', tone: 'warning' },
 };
 
 function getUserName(t: TFunction, user: AuditUser): string {
@@ -65,8 +66,9 @@ export const AuditEventRow = memo(function AuditEventRow({
   isLast,
 }: AuditEventRowProps): ReactElement {
   const { t } = useTranslation();
-  const { response } = event.details;
-  const { icon, tone } = response ? RESPONSE_STYLES[response] : EVENT_STYLES[event.type];
+  const { response, resolution } = event.details;
+  const type = resolution === 'account_deleted' ? 'help_closed' : event.type;
+  const { icon, tone } = response ? RESPONSE_STYLES[response] : EVENT_STYLES[type];
   const isNarrow = useIsNarrowLayout();
   const now = new Date();
   const time = formatTime(event.createdAt, now);
@@ -75,7 +77,7 @@ export const AuditEventRow = memo(function AuditEventRow({
     <GroupedItem isFirst={isFirst} isLast={isLast}>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} size={36} />}
-        title={t(response ? `common.response.${response}` : `dashboard.record.event.${event.type}`)}
+        title={t(response ? `common.response.${response}` : `dashboard.record.event.${type}`)}
         subtitle={isNarrow ? `${time}\n${description}`.trim() : description}
         value={isNarrow ? undefined : time}
       />
