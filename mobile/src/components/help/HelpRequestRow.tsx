@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../theme/theme-context';
 import { radius, spacing } from '../../theme/tokens';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
-import { useIsNarrowLayout } from '../common/useIsNarrowLayout';
+import { useIsLargeText } from '../common/useIsLargeText';
 import { HelpActions } from './HelpActions';
 
 /** The request's fields are separate props, so a refetch that returns equal values renders nothing. */
@@ -31,7 +31,7 @@ export const HelpRequestRow = memo(function HelpRequestRow({
 }: HelpRequestRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const ownUserId = useAppSelector(state => selectAccount(state)?.user.id);
   const { displayName, note, response, handledAt } = request;
   const isOwnRequest = request.userId === ownUserId;
@@ -39,15 +39,15 @@ export const HelpRequestRow = memo(function HelpRequestRow({
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isNarrow && <Avatar name={displayName} variant="danger" />}
+      {!isLargeText && <Avatar name={displayName} variant="danger" />}
       <View style={styles.content}>
-        <View style={!isNarrow && styles.titleLine}>
-          <Text weight="semibold" tone="danger" style={!isNarrow && styles.title}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text weight="semibold" tone="danger" style={!isLargeText && styles.title}>
             {isOwnRequest
               ? t('dashboard.help.youNeedHelp')
               : t('dashboard.help.needsHelp', { name: displayName })}
           </Text>
-          <Text variant="caption" tone="danger" style={!isNarrow && styles.time}>
+          <Text variant="caption" tone="danger" style={!isLargeText && styles.time}>
             {formatTime(request.requestedAt, now)}
           </Text>
         </View>

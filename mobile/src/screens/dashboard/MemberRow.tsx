@@ -8,7 +8,7 @@ import { Avatar } from '../../components/common/Avatar';
 import { Badge } from '../../components/common/Badge';
 import { GroupedItem } from '../../components/common/GroupedItem';
 import { Text } from '../../components/common/Text';
-import { useIsNarrowLayout } from '../../components/common/useIsNarrowLayout';
+import { useIsLargeText } from '../../components/common/useIsLargeText';
 import { formatTime } from '../../i18n/format-time';
 import { spacing } from '../../theme/tokens';
 
@@ -46,7 +46,7 @@ export const MemberRow = memo(function MemberRow({
   ...row
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const { displayName, response, note } = row;
   const isResolved = response === 'need_help' && Boolean(row.helpRequest);
   const isUnreached = !response && !row.receivedAt && !row.emailedAt;
@@ -54,9 +54,9 @@ export const MemberRow = memo(function MemberRow({
   return (
     <GroupedItem isFirst={isFirst} isLast={isLast}>
       <View accessible style={styles.row}>
-        {!isNarrow && <Avatar name={displayName} />}
+        {!isLargeText && <Avatar name={displayName} />}
         <View style={styles.content}>
-          <View style={[styles.text, isNarrow && styles.fullWidth]}>
+          <View style={[styles.text, isLargeText && styles.fullWidth]}>
             <Text weight="semibold">{displayName}</Text>
             <Text variant="caption" color="caption" tone={isUnreached ? 'warning' : undefined}>
               {describeRow(t, row, new Date())}

@@ -7,7 +7,7 @@ import { IconTile } from '../../../components/common/Avatar';
 import { GroupedItem } from '../../../components/common/GroupedItem';
 import type { IconName } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
-import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout';
+import { useIsLargeText } from '../../../components/common/useIsLargeText';
 import { formatTime } from '../../../i18n/format-time';
 import type { ToneName } from '../../../theme/themes';
 
@@ -69,7 +69,7 @@ export const AuditEventRow = memo(function AuditEventRow({
   const { response, resolution } = event.details;
   const type = resolution === 'account_deleted' ? 'help_closed' : event.type;
   const { icon, tone } = response ? RESPONSE_STYLES[response] : EVENT_STYLES[type];
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const now = new Date();
   const time = formatTime(event.createdAt, now);
   const description = describeEvent(t, event, now);
@@ -78,8 +78,8 @@ export const AuditEventRow = memo(function AuditEventRow({
       <ListRow
         leading={<IconTile icon={icon} tone={tone} size={36} />}
         title={t(response ? `common.response.${response}` : `dashboard.record.event.${type}`)}
-        subtitle={isNarrow ? `${time}\n${description}`.trim() : description}
-        value={isNarrow ? undefined : time}
+        subtitle={isLargeText ? `${time}\n${description}`.trim() : description}
+        value={isLargeText ? undefined : time}
       />
     </GroupedItem>
   );

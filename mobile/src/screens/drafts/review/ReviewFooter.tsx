@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { OfflineActionNotice } from '../../../components/common/QueryStates';
-import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout';
+import { useIsLargeText } from '../../../components/common/useIsLargeText';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme/tokens';
@@ -24,14 +24,14 @@ interface ReviewFooterProps extends PropsWithChildren {
 export function ReviewFooter({ memberCount, actions, children }: ReviewFooterProps): ReactElement {
   const { t } = useTranslation();
   const isDisabled = useIsActionDisabled(actions);
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const label = t('drafts.review.approve', { people: formatMemberCount(memberCount) });
   return (
     <>
       <OfflineActionNotice message={t('drafts.review.offline')} />
       <Button
-        // The confirmation repeats the count that a narrow button leaves out.
-        label={isNarrow ? t('drafts.review.approveShort') : label}
+        // The confirmation repeats the count that the short label leaves out.
+        label={isLargeText ? t('drafts.review.approveShort') : label}
         aria-label={label}
         icon="send"
         disabled={isDisabled}

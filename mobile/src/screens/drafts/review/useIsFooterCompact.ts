@@ -1,24 +1,11 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useIsKeyboardVisible } from '../../../components/common/useIsKeyboardVisible';
+import { useIsLargeText } from '../../../components/common/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 
-const LARGE_FONT_SCALE = 1.4;
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
-}
-
-/** True while the keyboard, the offline notice or large text leaves the footer room for its main action only. */
+/** True while the keyboard, large text or the offline notice leaves room for the main action only. */
 export function useIsFooterCompact(): boolean {
-  const { fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
-  return useIsKeyboardVisible() || !isOnline || fontScale >= LARGE_FONT_SCALE;
+  return isKeyboardVisible || isLargeText || !isOnline;
 }

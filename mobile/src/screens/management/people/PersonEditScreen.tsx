@@ -15,7 +15,7 @@ import {
 import { StackScreen } from '../../../components/common/StackScreen';
 import { Text } from '../../../components/common/Text';
 import { showToast } from '../../../components/common/Toast';
-import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout';
+import { useIsLargeText } from '../../../components/common/useIsLargeText';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAccount } from '../../../store/session-slice';
@@ -29,11 +29,11 @@ import { PersonBadges } from './PersonBadges';
 import { StatusAction } from './StatusAction';
 
 function PersonSummary({ person }: { person: Person }): ReactElement {
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const name = getPersonName(person);
   return (
     <View style={styles.summary}>
-      {person.displayName !== null && !isNarrow && <Avatar name={name} size={56} />}
+      {person.displayName !== null && !isLargeText && <Avatar name={name} size={56} />}
       <View style={listStyles.rowText}>
         <Text role="heading" variant="cardTitle">
           {name}

@@ -7,7 +7,7 @@ import { Avatar } from '../../../components/common/Avatar';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
-import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout';
+import { useIsLargeText } from '../../../components/common/useIsLargeText';
 import { listStyles } from '../list-styles';
 import { getPersonName } from './person-display';
 import { PersonBadges } from './PersonBadges';
@@ -15,16 +15,16 @@ import { PersonBadges } from './PersonBadges';
 export function PersonRow({ person, isSelf }: { person: Person; isSelf: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const name = getPersonName(person);
   return (
     <Touchable
       style={listStyles.row}
       onPress={() => navigation.navigate('PersonEdit', { personId: person.id })}
     >
-      {!isNarrow && <Avatar name={name} />}
+      {!isLargeText && <Avatar name={name} />}
       <View style={listStyles.rowText}>
-        <Text weight="semibold" numberOfLines={person.displayName || isNarrow ? 2 : 1}>
+        <Text weight="semibold" numberOfLines={person.displayName || isLargeText ? 2 : 1}>
           {isSelf ? t('people.you', { name }) : name}
         </Text>
         {person.displayName !== null && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import { TextField } from '../../../components/common/TextField';
-import { useIsNarrowLayout } from '../../../components/common/useIsNarrowLayout';
+import { useIsLargeText } from '../../../components/common/useIsLargeText';
 import { spacing } from '../../../theme/tokens';
 import { parseCoordinatePair, type Axis } from './coordinates';
 import type { SiteFormApi } from './site-form';
@@ -14,7 +14,7 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 
 function CoordinateField({ form, axis }: { form: SiteFormApi; axis: Axis }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController({ control: form.control, name: axis });
 
   function fillFromPair(text: string): void {
@@ -33,7 +33,7 @@ function CoordinateField({ form, axis }: { form: SiteFormApi; axis: Axis }): Rea
   }
 
   return (
-    <View style={!isNarrow && styles.field}>
+    <View style={!isLargeText && styles.field}>
       <TextField
         ref={field.ref}
         label={t(`sites.edit.${axis}`)}
@@ -57,10 +57,10 @@ function CoordinateField({ form, axis }: { form: SiteFormApi; axis: Axis }): Rea
 
 export function CoordinateFields({ form }: { form: SiteFormApi }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.group}>
-      <View style={[styles.fields, !isNarrow && styles.row]}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
         <CoordinateField form={form} axis="lat" />
         <CoordinateField form={form} axis="lon" />
       </View>
