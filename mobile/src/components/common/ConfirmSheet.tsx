@@ -6,6 +6,7 @@ import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ConfirmSheetProps extends Omit<BottomSheetProps, 'footer'> {
   confirmLabel: string;
@@ -29,8 +30,9 @@ export function ConfirmSheet({
   ...props
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   // One row of buttons leaves room for a field above the keyboard.
-  const isSingleRow = useIsKeyboardVisible();
+  const isSingleRow = useIsKeyboardVisible() && !isLargeText;
   return (
     <BottomSheet
       {...props}

@@ -32,6 +32,7 @@ export function useDragToClose(onClose: () => void): {
         if (dy > CLOSE_DISTANCE || vy > CLOSE_VELOCITY) latestOnClose.current();
         resetPosition();
       },
+      onPanResponderTerminationRequest: () => false,
       onPanResponderTerminate: resetPosition,
     });
     return { translateY, panHandlers };

@@ -5,7 +5,8 @@ import { useAppSelector } from '../../store/hooks';
 import { selectHasUnsentHelp, selectOutboxItems } from '../../store/outbox-selectors';
 import { isHelpRequest } from '../../store/outbox-slice';
 import { selectIsSignedIn } from '../../store/session-slice';
-import { createThemedStyles } from '../../theme/theme-context';
+import { createThemedStyles, ThemeContext } from '../../theme/theme-context';
+import { lightTheme } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { callPhoneNumber } from '../common/EmergencyCall';
@@ -31,14 +32,17 @@ export function UnsentHelpNotice(): ReactElement | null {
           {t(isSignedIn ? 'alerts.outbox.unsentHelpMessage' : 'alerts.outbox.signedOutHelpMessage')}
         </Text>
       </View>
-      <Button
-        label={t('common.emergency.call')}
-        variant="tinted"
-        tone="danger"
-        icon="phone"
-        isCompact
-        onPress={() => callPhoneNumber('911')}
-      />
+      {/* The red fill is the same in both themes, and the dark tint would fade into it. */}
+      <ThemeContext value={lightTheme}>
+        <Button
+          label={t('common.emergency.call')}
+          variant="tinted"
+          tone="danger"
+          icon="phone"
+          isCompact
+          onPress={() => callPhoneNumber('911')}
+        />
+      </ThemeContext>
     </View>
   );
 }
