@@ -6,6 +6,7 @@ import { enqueueJob, type Job } from '../../infrastructure/jobs/job';
 import { findSentAlert } from '../alerts/sent-alerts';
 import { recordAuditEvents } from '../audit/record-audit-events';
 import { buildAlertMessage } from '../channels/messages/message';
+import { keepListedAddresses } from '../channels/listed-addresses';
 import { channels } from '../channels/schema';
 import type { SendFailure } from '../channels/send-failure';
 import { sendToChannel } from '../channels/send-to-channel';
@@ -59,7 +60,7 @@ async function recordAttempt(
         status: delayMs === undefined ? finalStatus : 'pending',
         attemptCount: attemptNumber,
         failureCause: failure?.cause ?? null,
-        failedAddresses: failure?.failedAddresses ?? [],
+        failedAddresses: keepListedAddresses(deliveries.channelId, failure?.failedAddresses ?? []),
         updatedAt: clock.now(),
       })
       .where(isAttemptDue(attempt))
@@ -102,7 +103,9 @@ export async function attemptDelivery(context: Context, attempt: Attempt): Promi
   async function recordDeliveredAddress(address: string): Promise<void> {
     await db
       .update(deliveries)
-      .set({ deliveredAddresses: sql`array_append(${deliveries.deliveredAddresses}, ${address})` })
+      .set({
+        deliveredAddresses: sql`${deliveries.deliveredAddresses} || ${keepListedAddresses(deliveries.channelId, [address])}`,
+      })
       .where(eq(deliveries.id, delivery.id));
   }
 

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { addChannel, approveAlert } from '../../../test/delivery-fixtures';
 import { setUpServer } from '../../../test/setup-server';
 import { channels } from '../channels/schema';
@@ -36,3 +36,25 @@ test('a channel with no other address is deleted', async () => {
 
   expect((await records.lead.listChannels({ params: records.site })).items).toEqual([]);
 });
+
+test.each(['theo@lakeside.example', 'theo@lakeside.invalid'])(
+  '%s is not stored when it is removed during its delivery',
+  async address => {
+    const records = await server.createOrganization();
+    await addChannel(records, 'email', `${address}, night.${address}`);
+    const { mailer } = server.context;
+    const sendEmail = mailer.send.bind(mailer);
+    const sendSpy = vi.spyOn(mailer, 'send').mockImplementation(async email => {
+      if (email.to === address) await removeEmailAddress(db, address);
+      return sendEmail(email);
+    });
+    onTestFinished(() => sendSpy.mockRestore());
+
+    await approveAlert(server, records);
+    await server.waitForIdleJobs();
+
+    const rows = JSON.stringify(await db.select().from(deliveries));
+    expect(rows).toContain(`"night.${address}"`);
+    expect(rows).not.toContain(`"${address}`);
+  },
+);
