@@ -15,7 +15,7 @@ export function useResolveSheet(): {
   const [request, setRequest] = useState<HelpRequest>();
   const [isVisible, setIsVisible] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [resolveRequest, { isLoading }] = useResolveHelpRequestMutation();
+  const [resolveHelpRequest, { isLoading }] = useResolveHelpRequestMutation();
 
   const openResolveSheet = useCallback((selectedRequest: HelpRequest) => {
     setRequest(selectedRequest);
@@ -24,7 +24,7 @@ export function useResolveSheet(): {
   }, []);
 
   async function handleConfirm(helpRequestId: string): Promise<void> {
-    const { error } = await resolveRequest(helpRequestId);
+    const { error } = await resolveHelpRequest(helpRequestId);
     if (error) return setErrorMessage(getErrorMessage(error));
     setIsVisible(false);
     showToast('success', t('dashboard.help.resolved'));

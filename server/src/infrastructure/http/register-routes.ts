@@ -69,8 +69,9 @@ function toRouteOptions<Caller extends { role: Role }>(
     },
     async handler(request, reply) {
       const { params, query, body } = request;
-      if (route.maxFileBytes && !body)
+      if (route.maxFileBytes && !body) {
         throw new ApiError('invalid_request', "body: expected a file's bytes");
+      }
       const caller = request.getDecorator<Caller>('caller');
       const result = await handler({ params, query, body, caller, request, reply });
       if (route.responseMediaType) reply.type(route.responseMediaType);
