@@ -53,7 +53,7 @@ export function HeroTitle({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View>
+    <View style={styles.title}>
       <View style={styles.titleRow}>
         <Text role="heading" variant="title" color="onHeader" maxFontSizeMultiplier={1.3}>
           {title}
@@ -79,6 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   gradient: { flexShrink: 0, overflow: 'hidden' },
   watermark: { position: 'absolute', right: -32 },
   header: { paddingHorizontal: 20, paddingBottom: radius.sheet + spacing.base, gap: spacing.md },
+  title: { gap: spacing.xs },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
