@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, renderFeed, waitForIdleQueries } from '../../../test/render-feed';
+import { restoreRouteAndRetry } from '../../../test/retry-route';
 import { sendOutbox } from '../../store/outbox-thunks';
 
 test('an empty feed says that there are no alerts, below the emergency banner', async () => {
@@ -14,11 +15,8 @@ test('an empty feed says that there are no alerts, below the emergency banner', 
 
 test('a failed first load offers Retry', async () => {
   const app = await renderApp({ prepare: stub => stub.failRoute('listAlerts') });
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
-  await waitForIdleQueries(app);
 
-  app.stub.restoreRoute('listAlerts');
-  fireEvent.press(retryButton);
+  await restoreRouteAndRetry(app, 'listAlerts');
 
   expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
 });

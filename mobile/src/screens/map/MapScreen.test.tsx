@@ -3,6 +3,7 @@ import { addSites, addStorm } from '@frostcall/dev/api-stub/map-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { openMap, openMapTab, skipIntro } from '../../../test/open-map';
+import { restoreRouteAndRetry } from '../../../test/retry-route';
 
 const queryIntro = () => screen.queryByRole('button', { name: 'Skip the intro' });
 
@@ -71,10 +72,8 @@ test('an employee with no sites is told who assigns them', async () => {
 
 test('a failed load of the sites can be retried', async () => {
   const app = await openMapTab({ prepare: stub => stub.failRoute('listSites') });
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
-  app.stub.restoreRoute('listSites');
-  fireEvent.press(retryButton);
+  await restoreRouteAndRetry(app, 'listSites');
 
   expect(await screen.findByRole('button', { name: 'Buffalo Hub, hub' })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { pressButton } from '../../../../test/form-actions';
 import { renderApp } from '../../../../test/render-app';
+import { restoreRouteAndRetry } from '../../../../test/retry-route';
 
 async function openSites(prepare?: (stub: ApiStub) => void) {
   const app = await renderApp({ role: 'lead', prepare });
@@ -29,11 +30,9 @@ describe('the site list', () => {
   });
 
   test('loads on Retry after a failure', async () => {
-    const { stub } = await openSites(apiStub => apiStub.failRoute('listSites'));
-    const retryButton = await screen.findByRole('button', { name: 'Retry', disabled: false });
+    const app = await openSites(stub => stub.failRoute('listSites'));
 
-    stub.restoreRoute('listSites');
-    fireEvent.press(retryButton);
+    await restoreRouteAndRetry(app, 'listSites');
 
     expect(await screen.findByText('NYZ010 · NYC029')).toBeOnTheScreen();
   });
